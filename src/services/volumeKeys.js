@@ -35,6 +35,8 @@ async function applyBaseline(volume) {
 /** Calls `onPress` once per key press. Resolves to a function that ends the capture and restores the volume. */
 async function captureKeys(onPress) {
   const volumeManager = getVolumeManager();
+  // iOS reports volume changes only to an active audio session, and deactivates it in the background.
+  await volumeManager.setActive(true);
   await volumeManager.showNativeVolumeUI({ enabled: false });
   await new Promise((resolve) => setTimeout(resolve, SLIDER_SYNC_DELAY_MS));
 
@@ -95,6 +97,7 @@ export function createVolumeKeys() {
 
     /** Activates iOS's audio session in the Playback category, which the silent switch does not mute. */
     async activateAudioSession() {
+      // mixWithOthers stays off: the library pairs it with AllowBluetooth, which iOS rejects for Playback.
       await getVolumeManager().setCategory('Playback');
       await getVolumeManager().setActive(true);
     },
