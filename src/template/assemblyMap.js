@@ -1,0 +1,60 @@
+import { getBoxCentre, getBoxSize } from './boxes';
+import { getDistanceFromEdge } from './freeSpace';
+import { createCentredText, createDot, createLines, createText, GREY } from './shapes';
+
+const SHEET_LABEL = { sizeMm: 3.6, isBold: true };
+const FIRST_NAIL_LABEL = { sizeMm: 2.6 };
+const NAIL_RADIUS_MM = 0.22;
+const FIRST_NAIL_RADIUS_MM = 1;
+
+// Fractions of a sheet's width and height at which its label may go, in order of preference.
+const LABEL_FRACTIONS = [0.5, 0.3, 0.7];
+// A label this far from the board's edge, at true size, is clear of the nails at any map scale.
+const LABEL_CLEARANCE_MM = 45;
+
+/** Returns the point of `sheet` for its label on a map: its centre, unless the nails pass too close. */
+export function findMapLabelPoint(board, { visibleBox }) {
+  const { width, height } = getBoxSize(visibleBox);
+  const candidates = LABEL_FRACTIONS.flatMap((yFraction) =>
+    LABEL_FRACTIONS.map((xFraction) => {
+      const point = { x: visibleBox.left + xFraction * width, y: visibleBox.top + yFraction * height };
+      return { point, clearanceMm: Math.min(getDistanceFromEdge(board, point), LABEL_CLEARANCE_MM) };
+    }),
+  );
+  return candidates.reduce((best, candidate) => (candidate.clearanceMm > best.clearanceMm ? candidate : best)).point;
+}
+
+function getClosedCorners({ left, top, right, bottom }) {
+  return [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+    { x: left, y: top },
+  ];
+}
+
+/** Returns a scale drawing of the joined sheets and their nails, centred in `area`. Nail 0 has a larger dot. */
+export function drawAssemblyMap(layout, area) {
+  const gridSize = getBoxSize(layout.gridBox);
+  const areaSize = getBoxSize(area);
+  const scale = Math.min(areaSize.width / gridSize.width, areaSize.height / gridSize.height);
+  const gridCentre = getBoxCentre(layout.gridBox);
+  const areaCentre = getBoxCentre(area);
+  const toPagePoint = ({ x, y }) => ({
+    x: areaCentre.x + (x - gridCentre.x) * scale,
+    y: areaCentre.y + (y - gridCentre.y) * scale,
+  });
+  const firstNail = toPagePoint(layout.nails[0].position);
+
+  return [
+    ...layout.sheets.flatMap((sheet) => [
+      ...createLines(getClosedCorners(sheet.visibleBox).map(toPagePoint), { grey: GREY }),
+      createCentredText(sheet.label, toPagePoint(findMapLabelPoint(layout.board, sheet)), SHEET_LABEL),
+    ]),
+    createText('Nail 0', { x: firstNail.x + 1.5, y: firstNail.y + 4 }, FIRST_NAIL_LABEL),
+    ...layout.nails.map(({ number, position }) =>
+      createDot(toPagePoint(position), number === 0 ? FIRST_NAIL_RADIUS_MM : NAIL_RADIUS_MM),
+    ),
+  ];
+}
