@@ -10,6 +10,18 @@ export function findLineNumbers(sequence, fromNail, toNail, referenceLine) {
   return lineNumbers.sort((a, b) => Math.abs(a - referenceLine) - Math.abs(b - referenceLine) || a - b);
 }
 
+/**
+ * Finds the line that was threaded last. `status` is 'incomplete' (a nail is null), 'found',
+ * 'reversed' (only the opposite direction exists) or 'notFound'; `lineNumbers` is empty unless it is 'found'.
+ */
+export function searchByNails(sequence, { previousNail, lastNail, currentLine }) {
+  if (previousNail === null || lastNail === null) return { status: 'incomplete', lineNumbers: [] };
+  const lineNumbers = findLineNumbers(sequence, previousNail, lastNail, currentLine);
+  if (lineNumbers.length > 0) return { status: 'found', lineNumbers };
+  const isReversed = findLineNumbers(sequence, lastNail, previousNail, currentLine).length > 0;
+  return { status: isReversed ? 'reversed' : 'notFound', lineNumbers };
+}
+
 function parseIntegerInRange(text, min, max) {
   const value = parseInteger(text);
   return value !== null && value >= min && value <= max ? value : null;

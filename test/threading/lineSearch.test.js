@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findLineNumbers, parseLineNumber, parseNail } from '../../src/threading/lineSearch';
+import { findLineNumbers, parseLineNumber, parseNail, searchByNails } from '../../src/threading/lineSearch';
 
 const SEQUENCE = [0, 75, 172, 21, 75, 172, 40, 75, 172];
 
@@ -26,6 +26,15 @@ describe('findLineNumbers', () => {
       { seed: 1 },
     );
   });
+});
+
+it.each([
+  [172, 21, { status: 'found', lineNumbers: [3] }],
+  [21, 172, { status: 'reversed', lineNumbers: [] }],
+  [21, 40, { status: 'notFound', lineNumbers: [] }],
+  [0, null, { status: 'incomplete', lineNumbers: [] }],
+])('searches nails %p and %p with the result %j', (previousNail, lastNail, expected) => {
+  expect(searchByNails(SEQUENCE, { previousNail, lastNail, currentLine: 5 })).toEqual(expected);
 });
 
 it.each([

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useSettings } from '../../hooks/useSettings';
+import { colors, layout, radii } from '../../styles/theme';
+import { HANDS_FREE_SECONDS } from '../../threading/stepTiming';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+function IntervalButton({ icon, label, seconds }) {
+  const { updateSettings } = useSettings();
+  const isInRange = seconds >= HANDS_FREE_SECONDS.min && seconds <= HANDS_FREE_SECONDS.max;
+  return (
+    <IconButton
+      icon={icon}
+      label={label}
+      color={isInRange ? colors.onDark : colors.textMuted}
+      disabled={!isInRange}
+      onPress={() => updateSettings({ handsFreeSeconds: seconds })}
+    />
+  );
+}
+
+/** Shows and adjusts the hands-free interval. Its fill restarts with each new `announcement`, as the timer does. */
+export function HandsFreeBar({ announcement }) {
+  const seconds = useSettings().settings.handsFreeSeconds;
+  const elapsedFraction = useSharedValue(0);
+  const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: elapsedFraction.get() }] }));
+
+  useEffect(() => {
+    elapsedFraction.set(0);
+    elapsedFraction.set(withTiming(1, { duration: seconds * 1000, easing: Easing.linear }));
+  }, [elapsedFraction, announcement, seconds]);
+
+  return (
+    // Claims the touch, so that a press that misses a button or lands on a disabled one is not a step.
+    <View onStartShouldSetResponder={() => true} style={styles.bar}>
+      <Animated.View style={[styles.fill, fillStyle]} />
+      <IntervalButton icon="remove" label="Less time for each line" seconds={seconds - 1} />
+      <AppText
+        variant="small"
+        weight="medium"
+        color={colors.onDark}
+        isCentered
+        isCompact
+        aria-live="polite"
+        style={layout.fill}
+      >
+        Next line every {seconds} s
+      </AppText>
+      <IntervalButton icon="add" label="More time for each line" seconds={seconds + 1} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.darkSurface,
+    overflow: 'hidden',
+  },
+  fill: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    backgroundColor: colors.accent,
+    transformOrigin: 'left',
+  },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useNailSearch } from '../../hooks/useNailSearch';
+import { colors, layout } from '../../styles/theme';
+import { AppText } from '../AppText';
+import { FormField } from '../FormField';
+import { Notice } from '../Notice';
+import { ContinueButton } from './ContinueButton';
+import { LineChoices } from './LineChoices';
+
+function describeThreadedLine({ sequence, lineCount }, lineNumber) {
+  const nextStep = lineNumber === lineCount ? 'It is the last one.' : `Next is nail ${sequence[lineNumber + 1]}.`;
+  return `That was line ${lineNumber}. ${nextStep}`;
+}
+
+export function NailSearch({ form, pattern, nailCount, currentLine, onMoveToLine }) {
+  const search = useNailSearch({ form, sequence: pattern.sequence, nailCount, currentLine });
+  const { previousNail, lastNail, lineNumbers, selectedLine } = search;
+  const fieldProps = { control: form.control, rules: search.rules, keyboardType: 'number-pad', style: layout.fill };
+  return (
+    <>
+      <AppText variant="small" color={colors.textMuted}>
+        Follow the thread back and enter the last two nails it went round.
+      </AppText>
+      <View style={[layout.row, styles.fields]}>
+        <FormField name="previousNail" label="Nail before" {...fieldProps} />
+        <FormField name="lastNail" label="Last nail" {...fieldProps} />
+      </View>
+      {lineNumbers.length > 1 && (
+        <LineChoices
+          sequence={pattern.sequence}
+          lineNumbers={lineNumbers}
+          selectedLine={selectedLine}
+          onSelect={search.selectLine}
+        />
+      )}
+      {selectedLine !== null && <Notice tone="success" message={describeThreadedLine(pattern, selectedLine)} />}
+      {search.status === 'reversed' && (
+        <Notice
+          tone="warning"
+          message={`No line runs from nail ${previousNail} to nail ${lastNail}, but one runs the other way.`}
+          action={{ label: 'Swap the nails', onPress: search.swapNails }}
+        />
+      )}
+      {search.status === 'notFound' && (
+        <Notice
+          tone="warning"
+          message={`No line joins nails ${previousNail} and ${lastNail}. Check both numbers, or unwind one nail and try again.`}
+        />
+      )}
+      <ContinueButton
+        lineNumber={selectedLine === null ? null : selectedLine + 1}
+        lineCount={pattern.lineCount}
+        onMoveToLine={onMoveToLine}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+});
