@@ -52,3 +52,54 @@ export function getImageLayout(crop, frameSize) {
   const height = frameSize / crop.h;
   return { left: -crop.x * width, top: -crop.y * height, width, height };
 }
+
+/** Returns 1 for the largest crop, and more for a smaller one. */
+export function getZoom(crop, imageSize) {
+  return getShortSide(imageSize) / (crop.w * imageSize.width);
+}
+
+/** Returns `crop` zoomed about its centre by `factor`, within the zoom limits and the image. */
+export function zoomCrop(crop, factor, imageSize) {
+  const zoom = clamp(getZoom(crop, imageSize) * factor, 1, getMaxZoom(imageSize));
+  const centreXPx = (crop.x + crop.w / 2) * imageSize.width;
+  const centreYPx = (crop.y + crop.h / 2) * imageSize.height;
+  return createCrop(centreXPx, centreYPx, getShortSide(imageSize) / zoom, imageSize);
+}
+
+/** Returns `crop` moved by `offsetX` and `offsetY`, which are fractions of its side, within the image. */
+export function moveCrop(crop, offsetX, offsetY) {
+  return {
+    ...crop,
+    x: clamp(crop.x + offsetX * crop.w, 0, 1 - crop.w),
+    y: clamp(crop.y + offsetY * crop.h, 0, 1 - crop.h),
+  };
+}
+
+/** Returns the scale, and the offset of the image's centre in points, that show `crop` in a frame of `frameSize`. */
+export function getTransformFromCrop(crop, frameSize, imageSize) {
+  const { left, top, width, height } = getImageLayout(crop, frameSize);
+  return {
+    scale: getZoom(crop, imageSize),
+    translateX: left + (width - frameSize) / 2,
+    translateY: top + (height - frameSize) / 2,
+  };
+}
+
+/** The inverse of `getTransformFromCrop`. A transform that overshoots an edge gives the crop it springs back to. */
+export function getCropFromTransform({ scale, translateX, translateY }, frameSize, imageSize) {
+  const sidePx = getShortSide(imageSize) / clamp(scale, 1, getMaxZoom(imageSize));
+  const pixelsPerPoint = sidePx / frameSize;
+  const centreXPx = imageSize.width / 2 - translateX * pixelsPerPoint;
+  const centreYPx = imageSize.height / 2 - translateY * pixelsPerPoint;
+  return createCrop(centreXPx, centreYPx, sidePx, imageSize);
+}
+
+/** Returns whether two crops differ by less than half a pixel, as after a drag against the image's edge. */
+export function isSameCrop(firstCrop, secondCrop, { width, height }) {
+  const differencesPx = [
+    (firstCrop.x - secondCrop.x) * width,
+    (firstCrop.y - secondCrop.y) * height,
+    (firstCrop.w - secondCrop.w) * width,
+  ];
+  return differencesPx.every((differencePx) => Math.abs(differencePx) < 0.5);
+}

@@ -1,4 +1,4 @@
-import { useServices } from './useServices';
+import { useServices } from './useAppContext';
 
 /** Returns the absolute URI of a stored photo. */
 export function usePhotoUri(sourceImagePath) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useServices } from './useServices';
+import { useServices } from './useAppContext';
 
 /**
  * Resumes the new-design flow with a photo that was picked while Android had destroyed the activity. Without one, it

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Linking } from 'react-native';
 
 import { getCropRectangle } from '../board/crop';
 import { getPendingPhoto, getPermissionStatus, pickPhoto, requestPermission } from './photosPicker';
@@ -63,20 +64,28 @@ export function createPhotos(files, imageLoader = Image) {
     }
   }
 
-  async function storeImage(source, longSidePx, getDirectory) {
-    await assertSpaceAvailable();
+  async function encodeImage(source, longSidePx) {
     const image = await imageLoader.loadAsync(source, { maxWidth: longSidePx, maxHeight: longSidePx });
     try {
       // Android's manipulator rejects an animated image object, but reads the first frame from its file.
-      const context = ImageManipulator.manipulate(image.isAnimated ? source : image);
-      const { uri, width, height } = await saveContext(context, STORED_PHOTO_OPTIONS);
-      const designId = randomUUID();
-      const sourceImagePath = `${getDirectory(designId)}/${STORED_PHOTO_NAME}`;
-      await files.moveCachedFile(uri, sourceImagePath);
-      return { designId, sourceImagePath, sourceImageSize: { width, height } };
+      return await saveContext(ImageManipulator.manipulate(image.isAnimated ? source : image), STORED_PHOTO_OPTIONS);
     } finally {
       image.release();
     }
+  }
+
+  async function storeImage(source, longSidePx, getDirectory) {
+    await assertSpaceAvailable();
+    const { uri, width, height } = await encodeImage(source, longSidePx);
+    const designId = randomUUID();
+    const sourceImagePath = `${getDirectory(designId)}/${STORED_PHOTO_NAME}`;
+    try {
+      await files.moveCachedFile(uri, sourceImagePath);
+    } catch (error) {
+      await files.deleteDirectory(getDirectory(designId));
+      throw error;
+    }
+    return { designId, sourceImagePath, sourceImageSize: { width, height } };
   }
 
   async function decodeCrop(sourceImagePath, rectangle) {
@@ -104,6 +113,7 @@ export function createPhotos(files, imageLoader = Image) {
     requestPermission,
     getPendingPhoto,
     clearCache,
+    openSystemSettings: () => Linking.openSettings(),
 
     async pickPhoto(source) {
       await assertSpaceAvailable();

@@ -54,6 +54,7 @@ export function createFakePhotos(files) {
     importSamplePhoto: jest.fn((getDirectory) => storePhoto(SAMPLE_PHOTO_SIZE, getDirectory)),
     readCropPixels: jest.fn(async () => pixels ?? (facePixels ??= createGreyPixels(getFaceGrey))),
     clearCache: jest.fn(async () => {}),
+    openSystemSettings: jest.fn(async () => {}),
 
     /** Test helper. With 'undetermined', the user refuses the prompt. */
     setPermissionStatus(source, status) {
