@@ -2,6 +2,7 @@ import { roundNailCount } from './nailGeometry';
 import { formatLength } from './units';
 
 export const SHAPE_LABELS = { round: 'Round', square: 'Square' };
+export const SHAPE_OPTIONS = Object.entries(SHAPE_LABELS).map(([value, label]) => ({ value, label }));
 
 /** Returns text such as "Round · 500 mm". */
 export function describeBoardSize({ shape, boardSizeMm }, units) {

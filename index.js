@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+
+import App from './App';
+import { createDeviceServices } from './src/services/deviceServices';
+
+SplashScreen.preventAutoHideAsync();
+
+const services = createDeviceServices();
+
+registerRootComponent(() => <App services={services} />);

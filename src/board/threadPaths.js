@@ -1,0 +1,39 @@
+/** Crossings inside one SVG path do not accumulate, so a path holds few lines. */
+export const LINES_PER_PATH = 25;
+
+/** The 6000 lines of the largest pattern fill 10 layers. */
+export const LINES_PER_LAYER = 600;
+
+// SVG blends in sRGB while the eye averages thread and board in linear light; these factors compensate.
+const STROKE_WIDTH_FACTORS = { black: 0.65, white: 1.9 };
+
+/** Returns the stroke width at which a preview is as dark as the threaded board. */
+export function getPreviewStrokeWidthMm({ threadMm, threadColour }) {
+  return threadMm * STROKE_WIDTH_FACTORS[threadColour];
+}
+
+/** Splits the lines from `start` up to `end` (0-based, exclusive) into `{ start, end }` ranges of `rangeSize`. */
+export function splitLineRange({ start, end }, rangeSize) {
+  return Array.from({ length: Math.ceil((end - start) / rangeSize) }, (_, index) => ({
+    start: start + index * rangeSize,
+    end: Math.min(end, start + (index + 1) * rangeSize),
+  }));
+}
+
+function formatPoint({ x, y }) {
+  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+}
+
+/** Returns the SVG coordinates of each nail, formatted once for all the paths of a board. */
+export function formatNailPoints(nailPositions) {
+  return nailPositions.map(formatPoint);
+}
+
+/** Returns the SVG path of a range of lines. Each is its own subpath: stroking joins is slower and adds mitres. */
+export function getThreadPath(nailPoints, sequence, { start, end }) {
+  let path = '';
+  for (let lineIndex = start; lineIndex < end; lineIndex++) {
+    path += `M${nailPoints[sequence[lineIndex]]}L${nailPoints[sequence[lineIndex + 1]]}`;
+  }
+  return path;
+}

@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout, radii, spacing } from '../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+
+/** A bottom sheet, shown while it is mounted. iOS presents one modal at a time: change its content, do not swap it. */
+export function Sheet({ title, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay onClose={onClose} style={styles.anchor}>
+      <View style={[layout.column, styles.sheet]}>
+        <View style={[layout.row, styles.titleRow]}>
+          <AppText role="heading" variant="title" isCompact style={layout.fill}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" color={colors.textMuted} onPress={onClose} />
+        </View>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  titleRow: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+});

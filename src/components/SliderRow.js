@@ -1,0 +1,36 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, layout, sizes } from '../styles/theme';
+import { AppText } from './AppText';
+
+/** A slider under its label and value. `sliderProps` go to @react-native-community/slider. */
+export function SliderRow({ label, valueText, accessibilityLabel = label, style, ...sliderProps }) {
+  return (
+    <View style={style}>
+      <View style={layout.row} aria-hidden>
+        <AppText weight="medium" style={layout.fill}>
+          {label}
+        </AppText>
+        <AppText weight="bold" style={styles.value}>
+          {valueText}
+        </AppText>
+      </View>
+      <Slider
+        accessibilityLabel={accessibilityLabel}
+        accessibilityValue={{ text: valueText }}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.borderStrong}
+        thumbTintColor={colors.primary}
+        tapToSeek
+        style={styles.slider}
+        {...sliderProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { fontVariant: ['tabular-nums'] },
+  slider: { height: sizes.touchTarget },
+});

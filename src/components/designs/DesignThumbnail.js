@@ -1,0 +1,31 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import { useThumbnailUri } from '../../hooks/useThumbnailUri';
+import { BoardSurface } from '../board/BoardSurface';
+import { CroppedPhoto } from '../photo/CroppedPhoto';
+
+const PICTURE_FRACTION = 0.94;
+
+function PatternImage({ design, size }) {
+  const uri = useThumbnailUri(design);
+  const style = { width: size, height: size, borderRadius: design.shape === 'round' ? size / 2 : 0 };
+  return <Image source={{ uri }} cachePolicy="memory" style={style} />;
+}
+
+/** The stored picture of the pattern, or the cropped photo while there is none. */
+export function DesignThumbnail({ design, size, hasShadow = false }) {
+  const pictureSize = Math.round(size * PICTURE_FRACTION);
+  const { sourceImagePath, sourceImageSize, crop, shape } = design;
+  return (
+    <View aria-hidden>
+      <BoardSurface board={design} size={size} hasShadow={hasShadow}>
+        {design.status === 'ready' ? (
+          <PatternImage design={design} size={pictureSize} />
+        ) : (
+          <CroppedPhoto {...{ sourceImagePath, sourceImageSize, crop, shape }} size={pictureSize} />
+        )}
+      </BoardSurface>
+    </View>
+  );
+}

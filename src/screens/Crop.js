@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { FlowSteps } from '../components/FlowSteps';
+import { CropEditor } from '../components/photo/CropEditor';
+import { Screen } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { useCrop } from '../hooks/useCrop';
+import { layout, spacing } from '../styles/theme';
+
+const SHAPE_OPTIONS = [
+  { value: 'round', label: 'Round' },
+  { value: 'square', label: 'Square' },
+];
+
+export function CropScreen({ route }) {
+  const { sourceImagePath, sourceImageSize, isEditing } = route.params;
+  const { crop, setCrop, shape, setShape, confirmCrop } = useCrop(route.params);
+
+  return (
+    <Screen
+      title="Crop"
+      isFixed
+      footer={
+        <>
+          <SegmentedControl label="Board shape" options={SHAPE_OPTIONS} value={shape} onChange={setShape} />
+          <Button label={isEditing ? 'Done' : 'Next'} onPress={confirmCrop} />
+        </>
+      }
+    >
+      {!isEditing && (
+        <View style={[layout.column, styles.steps]}>
+          <FlowSteps step={2} />
+        </View>
+      )}
+      <CropEditor
+        sourceImagePath={sourceImagePath}
+        imageSize={sourceImageSize}
+        crop={crop}
+        shape={shape}
+        onChange={setCrop}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { padding: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,3 @@
+export function PrintTemplateScreen() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { createRecords } from './records';
+import { DEFAULT_SETTINGS } from './schemas';
+import { createTaskQueue } from './taskQueue';
+
+/** Holds `{ settings, isLoaded, isUnsaved }`. A change applies at once; `isUnsaved` reports a failed write. */
+export function createSettingsStore({ keyValueStore }) {
+  const records = createRecords(keyValueStore);
+  const enqueue = createTaskQueue();
+  const listeners = new Set();
+  let state = { settings: DEFAULT_SETTINGS, isLoaded: false, isUnsaved: false };
+
+  function setState(changes) {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  async function writeSettings() {
+    try {
+      await records.settings.write(state.settings);
+      setState({ isUnsaved: false });
+    } catch {
+      setState({ isUnsaved: true });
+    }
+  }
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    getState: () => state,
+    async loadSettings() {
+      setState({ settings: (await records.settings.read()) ?? DEFAULT_SETTINGS, isLoaded: true });
+    },
+    updateSettings(changes) {
+      setState({ settings: { ...state.settings, ...changes } });
+      return enqueue(writeSettings);
+    },
+  };
+}
