@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SHAPE_OPTIONS } from '../board/describeBoard';
 import { Button } from '../components/Button';
 import { FlowSteps } from '../components/FlowSteps';
 import { CropEditor } from '../components/photo/CropEditor';
@@ -7,11 +8,6 @@ import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useCrop } from '../hooks/useCrop';
 import { layout, spacing } from '../styles/theme';
-
-const SHAPE_OPTIONS = [
-  { value: 'round', label: 'Round' },
-  { value: 'square', label: 'Square' },
-];
 
 export function CropScreen({ route }) {
   const { sourceImagePath, sourceImageSize, isEditing } = route.params;

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { isStorageFullError } from '../storage/errors';
+import { getDesignDirectory } from '../storage/filePaths';
+import { useServices } from './useAppContext';
+import { useAsyncAction } from './useAsyncAction';
+import { usePhotoPermission } from './usePhotoPermission';
+
+const PROBLEMS_BY_DENIED_SOURCE = { library: 'libraryDenied', camera: 'cameraDenied' };
+
+const PROBLEMS_BY_ERROR_CODE = {
+  ERR_PHOTO_TOO_LARGE: 'tooLarge',
+  // Android derives these codes from the picker's exception names.
+  ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: 'noCamera',
+  // Before Android 10 the camera also prompts for storage access.
+  ERR_USER_REJECTED_PERMISSIONS: 'cameraDenied',
+};
+
+function getProblemFromError(error) {
+  return isStorageFullError(error) ? 'storageFull' : (PROBLEMS_BY_ERROR_CODE[error.code] ?? 'unreadable');
+}
+
+/** Picks and imports a photo, then opens Crop. With `isSample` or `recoveredPhoto`, the import starts at once. */
+export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
+  const { photos } = useServices();
+  const navigation = useNavigation();
+  const { deniedSource, requestPermission } = usePhotoPermission();
+  const { isRunning, error, runAction } = useAsyncAction();
+  // The system can take seconds to hand over a large photo, so the pressed button stays busy meanwhile.
+  const [activeSource, setActiveSource] = useState(null);
+  const [isImporting, setIsImporting] = useState(isSample || recoveredPhoto !== null);
+
+  async function importAndOpenCrop(importPhoto, openScreen = navigation.navigate) {
+    setIsImporting(true);
+    try {
+      const importedPhoto = await importPhoto();
+      if (navigation.isFocused()) openScreen('Crop', importedPhoto);
+    } finally {
+      setIsImporting(false);
+    }
+  }
+
+  function pickPhoto(source) {
+    runAction(async () => {
+      setActiveSource(source);
+      if (!(await requestPermission(source))) return;
+      const pickedPhoto = await photos.pickPhoto(source);
+      if (pickedPhoto) await importAndOpenCrop(() => photos.importPhoto(pickedPhoto, getDesignDirectory));
+      else if (navigation.isFocused()) navigation.goBack();
+    });
+  }
+
+  const importInitialPhoto = useEffectEvent(() => {
+    if (isSample) {
+      runAction(() => importAndOpenCrop(() => photos.importSamplePhoto(getDesignDirectory), navigation.replace));
+    } else if (recoveredPhoto) {
+      runAction(() => importAndOpenCrop(() => photos.importPhoto(recoveredPhoto, getDesignDirectory)));
+    }
+  });
+
+  useEffect(() => importInitialPhoto(), []);
+
+  return {
+    isImporting,
+    busySource: isRunning ? activeSource : null,
+    problem: error ? getProblemFromError(error) : PROBLEMS_BY_DENIED_SOURCE[deniedSource],
+    pickPhoto,
+    openSystemSettings: photos.openSystemSettings,
+  };
+}
