@@ -3,9 +3,11 @@ import { drawInfoPanel } from './infoPanel';
 import { PAPER_MARGIN_MM } from './paper';
 import { drawSeams } from './seams';
 
-/** Returns the parts of `lines` whose stroke is inside `tileBox`. */
-function clipLines(lines, tileBox) {
-  return lines.map((line) => clipLine(line, expandBox(tileBox, -line.widthMm / 2))).filter(Boolean);
+/** Returns `shapes` with every line cut back so that its stroke is inside `tileBox`. */
+function clipLines(shapes, tileBox) {
+  return shapes
+    .map((shape) => (shape.type === 'line' ? clipLine(shape, expandBox(tileBox, -shape.widthMm / 2)) : shape))
+    .filter(Boolean);
 }
 
 /**
@@ -25,16 +27,18 @@ function drawNail(nail, { tileBox, visibleBox }) {
 /** Returns the page of `sheet`: its `shapes` and the `pageBox` of the paper, in board coordinates. */
 export function drawSheet(layout, sheet) {
   const { marks } = layout;
-  const nails = layout.nails.filter((nail) => intersectsBox(sheet.tileBox, nail.box));
+  const { tileBox, visibleBox } = sheet;
+  const nails = layout.nails.filter((nail) => intersectsBox(tileBox, nail.box));
+  const nailShapes = nails.flatMap((nail) => drawNail(nail, sheet));
   const nailBoxes = nails.flatMap((nail) => [nail.dotBox, nail.labelBox]);
+  const hasNails = nailShapes.some((shape) => shape.type === 'dot');
   return {
-    pageBox: expandBox(sheet.tileBox, PAPER_MARGIN_MM),
+    pageBox: expandBox(tileBox, PAPER_MARGIN_MM),
     shapes: [
-      ...clipLines(marks.lines, sheet.tileBox),
-      ...(containsBox(sheet.visibleBox, marks.topLabel.box) ? [marks.topLabel.text] : []),
-      ...drawSeams(layout, sheet, nailBoxes),
-      ...drawInfoPanel(layout, sheet),
-      ...nails.flatMap((nail) => drawNail(nail, sheet)),
+      ...clipLines([...marks.lines, ...drawSeams(layout, sheet, nailBoxes)], tileBox),
+      ...(containsBox(visibleBox, marks.topLabel.box) ? [marks.topLabel.text] : []),
+      ...drawInfoPanel(layout, sheet, hasNails),
+      ...nailShapes,
     ],
   };
 }

@@ -64,13 +64,13 @@ function findPanelPlacement(layout, sheet) {
  * Returns the label, print instructions and calibration bars of `sheet`. They go in the space that the nails
  * leave free instead of a footer, so the whole printable area is tile and the template needs fewer sheets.
  */
-export function drawInfoPanel(layout, sheet) {
+export function drawInfoPanel(layout, sheet, hasNails) {
   const { box, size } = findPanelPlacement(layout, sheet);
   const x = box.left + TEXT_INSET_MM;
   const rows = [
     layout.name && { text: truncateText(layout.name, TEXT_SIZE_MM, box.right - x) },
     { text: `Sheet ${layout.sheets.indexOf(sheet) + 1} of ${layout.sheets.length}, ${layout.paper} paper` },
-    { text: 'Numbers run clockwise.' },
+    { text: hasNails ? 'Numbers run clockwise.' : 'No nails: it links two sheets.' },
     { text: 'Print at 100%, single-sided.', isBold: true },
     { text: 'Turn off “Fit to page”.' },
     { text: 'Check both bars with a ruler.' },

@@ -16,6 +16,7 @@ const SECOND_ROW_OFFSET_MM = NAIL_MARGIN_MM + 0.5;
 
 // Smallest distances between the centres of adjacent labels.
 const MIN_UPRIGHT_PITCH_MM = 7;
+const MIN_UPRIGHT_PITCH_EM = 2.3;
 const MIN_RADIAL_PITCH_EM = 1.1;
 
 // Inside a square's corner, the radial labels of two sides would collide up to this distance from the corner nail.
@@ -42,7 +43,9 @@ function getLabelStyle(board) {
   const pitchMm = board.shape === 'round' ? gapMm * (1 - (OFFSET_MM + MAX_LABEL_EXTENT_MM) / radius) : gapMm;
   const widthEm = String(roundNailCount(board) - 1).length * DIGIT_WIDTH_EM;
 
-  if (pitchMm >= MIN_UPRIGHT_PITCH_MM) return { name: 'upright', gapMm, sizeMm: MAX_LABEL_EXTENT_MM / widthEm };
+  if (pitchMm >= MIN_UPRIGHT_PITCH_MM) {
+    return { name: 'upright', gapMm, sizeMm: Math.min(MAX_LABEL_EXTENT_MM / widthEm, pitchMm / MIN_UPRIGHT_PITCH_EM) };
+  }
   const sizeMm = Math.min(MAX_LABEL_EXTENT_MM / Math.hypot(widthEm, DIGIT_HEIGHT_EM), pitchMm / MIN_RADIAL_PITCH_EM);
   if (sizeMm >= COMPACT_SIZE_MM) return { name: 'radial', gapMm, sizeMm };
   return { name: 'staggered', gapMm, sizeMm: COMPACT_SIZE_MM };
@@ -95,14 +98,17 @@ function layOutNail(nail, position, normal, placement, dotRadiusMm) {
   const height = DIGIT_HEIGHT_EM * sizeMm;
   const angle = isUpright ? 0 : getReadableAngle(direction);
 
-  // Distance along `direction` from the label's edge to its centre.
-  const halfDepth = (isUpright ? Math.min(width / Math.abs(direction.x), height / Math.abs(direction.y)) : width) / 2;
-  const centre = movePoint(position, direction, offsetMm + halfDepth);
+  const leaderEnd = movePoint(position, direction, offsetMm - LEADER_TO_LABEL_GAP_MM);
+  // The leader ends on the edge of the label's padded box and points at its centre.
+  const [halfWidth, halfHeight] = [width / 2 + LEADER_TO_LABEL_GAP_MM, height / 2 + LEADER_TO_LABEL_GAP_MM];
+  const edgeToCentreMm = isUpright
+    ? Math.min(halfWidth / Math.abs(direction.x), halfHeight / Math.abs(direction.y))
+    : halfWidth;
+  const centre = movePoint(leaderEnd, direction, edgeToCentreMm);
   const cos = Math.abs(Math.cos(angle));
   const sin = Math.abs(Math.sin(angle));
   const labelBox = createCentredBox(centre, width * cos + height * sin, width * sin + height * cos);
   const dotBox = createCentredBox(position, 2 * dotRadiusMm, 2 * dotRadiusMm);
-  const leaderEnd = movePoint(position, direction, offsetMm - LEADER_TO_LABEL_GAP_MM);
 
   return {
     number: nail,

@@ -1,19 +1,6 @@
-import {
-  appendBezierCurve,
-  beginText,
-  closePath,
-  endText,
-  fill,
-  lineTo,
-  moveTo,
-  setDashPattern,
-  setFontAndSize,
-  setLineWidth,
-  setStrokingGrayscaleColor,
-  setTextMatrix,
-  showText,
-  stroke,
-} from '@cantoo/pdf-lib';
+// Writes each page's content stream as text, uncompressed. On Hermes, pdf-lib's operator objects and their
+// compression take longer than the rest of the template together. Operators: ISO 32000-1, annex A.
+
 import { getBoxSize, movePoint } from './boxes';
 import { BLACK, STROKE_WIDTH_MM } from './shapes';
 
@@ -24,7 +11,7 @@ const BEZIER_CIRCLE_RATIO = (4 / 3) * (Math.SQRT2 - 1);
 
 const CIRCLE_STROKE = { widthMm: STROKE_WIDTH_MM, grey: BLACK, dashMm: 0 };
 
-/** Three decimals of a point are 0.0004 mm, and keep the file small. */
+/** Three decimals of a point are 0.0004 mm. Rounding also rules out exponents, which PDF numbers cannot have. */
 function roundNumber(value) {
   return Math.round(value * 1000) / 1000;
 }
@@ -33,79 +20,58 @@ function convertToPoints(lengthMm) {
   return roundNumber(lengthMm * POINTS_PER_MM);
 }
 
-/** Returns `point` in PDF space, whose origin is the page's bottom-left corner with y pointing up. */
-function convertPoint({ x, y }, pageBox) {
-  return [convertToPoints(x - pageBox.left), convertToPoints(pageBox.bottom - y)];
+/** Returns the operands of `point` in PDF space, whose origin is the page's bottom-left corner with y pointing up. */
+function formatPoint({ x, y }, pageBox) {
+  return `${convertToPoints(x - pageBox.left)} ${convertToPoints(pageBox.bottom - y)}`;
 }
 
-function getCirclePath({ centre, radiusMm }, pageBox) {
-  const handle = radiusMm * BEZIER_CIRCLE_RATIO;
-  const at = (dx, dy) => convertPoint({ x: centre.x + dx, y: centre.y + dy }, pageBox);
+function formatCirclePath({ centre, radiusMm: radius }, pageBox) {
+  const handle = radius * BEZIER_CIRCLE_RATIO;
+  const formatOffset = (dx, dy) => formatPoint({ x: centre.x + dx, y: centre.y + dy }, pageBox);
   return [
-    moveTo(...at(radiusMm, 0)),
-    appendBezierCurve(...at(radiusMm, handle), ...at(handle, radiusMm), ...at(0, radiusMm)),
-    appendBezierCurve(...at(-handle, radiusMm), ...at(-radiusMm, handle), ...at(-radiusMm, 0)),
-    appendBezierCurve(...at(-radiusMm, -handle), ...at(-handle, -radiusMm), ...at(0, -radiusMm)),
-    appendBezierCurve(...at(handle, -radiusMm), ...at(radiusMm, -handle), ...at(radiusMm, 0)),
-    closePath(),
-  ];
+    `${formatOffset(radius, 0)} m`,
+    `${formatOffset(radius, handle)} ${formatOffset(handle, radius)} ${formatOffset(0, radius)} c`,
+    `${formatOffset(-handle, radius)} ${formatOffset(-radius, handle)} ${formatOffset(-radius, 0)} c`,
+    `${formatOffset(-radius, -handle)} ${formatOffset(-handle, -radius)} ${formatOffset(0, -radius)} c`,
+    `${formatOffset(handle, -radius)} ${formatOffset(radius, -handle)} ${formatOffset(radius, 0)} c h`,
+  ].join(' ');
 }
 
-function getStrokeOperators({ widthMm, grey, dashMm }) {
-  return [
-    setLineWidth(convertToPoints(widthMm)),
-    setStrokingGrayscaleColor(grey),
-    setDashPattern(dashMm > 0 ? [convertToPoints(dashMm)] : [], 0),
-  ];
+/** Returns the operators that set the line width, the stroke's grey level and the dash pattern. */
+function formatStrokeStyle({ widthMm, grey, dashMm }) {
+  return `${convertToPoints(widthMm)} w ${grey} G [${dashMm > 0 ? convertToPoints(dashMm) : ''}] 0 d`;
 }
 
-function getTextOperators({ text, position, sizeMm, anchor, angle }, { font, key }, pageBox) {
+/** The text is encoded as a hexadecimal string, so no character in it is read as PDF syntax. */
+function formatText({ text, position, sizeMm, anchor, angle }, { font, key }, pageBox) {
   const direction = { x: Math.cos(angle), y: Math.sin(angle) };
   const anchorOffsetMm = anchor === 'middle' ? font.widthOfTextAtSize(text, sizeMm) / 2 : 0;
-  const start = convertPoint(movePoint(position, direction, -anchorOffsetMm), pageBox);
+  const start = formatPoint(movePoint(position, direction, -anchorOffsetMm), pageBox);
   const [cos, sin] = [roundNumber(direction.x), roundNumber(direction.y)];
-  return [
-    beginText(),
-    setFontAndSize(key, convertToPoints(sizeMm)),
-    setTextMatrix(cos, -sin, sin, cos, ...start),
-    showText(font.encodeText(text)),
-    endText(),
-  ];
+  const matrix = `${cos} ${-sin} ${sin} ${cos} ${start}`;
+  return `BT ${key} ${convertToPoints(sizeMm)} Tf ${matrix} Tm ${font.encodeText(text)} Tj ET`;
 }
 
-/**
- * Appends a page of `shapes` to `document` at 1 mm = 1 mm. It writes operators itself because
- * `page.drawText` registers the font again for every call and `page.drawCircle` parses an SVG path.
- */
+function formatShape(shape, fonts, pageBox) {
+  switch (shape.type) {
+    case 'line':
+      return `${formatStrokeStyle(shape)} ${formatPoint(shape.from, pageBox)} m ${formatPoint(shape.to, pageBox)} l S`;
+    case 'circle':
+      return `${formatStrokeStyle(CIRCLE_STROKE)} ${formatCirclePath(shape, pageBox)} S`;
+    case 'dot':
+      return `${formatCirclePath(shape, pageBox)} f`;
+    default:
+      return formatText(shape, shape.isBold ? fonts.bold : fonts.regular, pageBox);
+  }
+}
+
+/** Appends a page of `shapes` to the pdf-lib `document` at 1 mm = 1 mm. `fonts` has `regular` and `bold`. */
 export function addPdfPage(document, { pageBox, shapes }, fonts) {
   const { width, height } = getBoxSize(pageBox);
   const page = document.addPage([convertToPoints(width), convertToPoints(height)]);
-  const [regular, bold] = [fonts.regular, fonts.bold].map((font) => ({
-    font,
-    key: page.node.newFontDictionary(font.name, font.ref),
-  }));
-  let currentStroke = {};
+  const addFont = (font) => ({ font, key: page.node.newFontDictionary(font.name, font.ref) });
+  const pageFonts = { regular: addFont(fonts.regular), bold: addFont(fonts.bold) };
 
-  function selectStroke(style) {
-    const { widthMm, grey, dashMm } = currentStroke;
-    if (style.widthMm !== widthMm || style.grey !== grey || style.dashMm !== dashMm) {
-      page.pushOperators(...getStrokeOperators(style));
-    }
-    currentStroke = style;
-  }
-
-  for (const shape of shapes) {
-    if (shape.type === 'line') {
-      selectStroke(shape);
-      const [from, to] = [convertPoint(shape.from, pageBox), convertPoint(shape.to, pageBox)];
-      page.pushOperators(moveTo(...from), lineTo(...to), stroke());
-    } else if (shape.type === 'circle') {
-      selectStroke(CIRCLE_STROKE);
-      page.pushOperators(...getCirclePath(shape, pageBox), stroke());
-    } else if (shape.type === 'dot') {
-      page.pushOperators(...getCirclePath(shape, pageBox), fill());
-    } else {
-      page.pushOperators(...getTextOperators(shape, shape.isBold ? bold : regular, pageBox));
-    }
-  }
+  const content = shapes.map((shape) => formatShape(shape, pageFonts, pageBox)).join('\n');
+  page.node.addContentStream(document.context.register(document.context.stream(content)));
 }

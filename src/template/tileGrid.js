@@ -50,10 +50,13 @@ function createGrid(columns, rows) {
 
   columns.ranges.forEach((columnRange, nail) => {
     const next = (nail + 1) % columns.ranges.length;
-    // Unless the step is diagonal, each of these is the tile of one of the two nails.
-    const viaRow = getIndex(rows.ranges[nail].first, columns.ranges[next].first);
-    const viaColumn = getIndex(rows.ranges[next].first, columnRange.first);
-    if (!indices.has(viaRow) && !indices.has(viaColumn)) indices.add(viaRow);
+    const [row, nextRow] = [rows.ranges[nail].first, rows.ranges[next].first];
+    const [column, nextColumn] = [columnRange.first, columns.ranges[next].first];
+    if (row === nextRow || column === nextColumn) return;
+    const bridges = [getIndex(row, nextColumn), getIndex(nextRow, column)];
+    // The nails run clockwise, so this picks the bridge nearer to the centre, which lies flat on the board.
+    const innerBridge = (nextRow - row) * (nextColumn - column) < 0 ? bridges[0] : bridges[1];
+    if (!bridges.some((bridge) => indices.has(bridge))) indices.add(innerBridge);
   });
 
   const bridgeCount = indices.size - nailTileCount;
