@@ -31,5 +31,5 @@ export function usePhotoPermission() {
     return isGranted;
   }
 
-  return { deniedSource, requestPermission };
+  return { deniedSource, setDeniedSource, requestPermission };
 }

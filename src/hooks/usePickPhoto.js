@@ -11,10 +11,8 @@ const PROBLEMS_BY_DENIED_SOURCE = { library: 'libraryDenied', camera: 'cameraDen
 
 const PROBLEMS_BY_ERROR_CODE = {
   ERR_PHOTO_TOO_LARGE: 'tooLarge',
-  // Android derives these codes from the picker's exception names.
+  // Android derives the code from the name of the picker's exception.
   ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: 'noCamera',
-  // Before Android 10 the camera also prompts for storage access.
-  ERR_USER_REJECTED_PERMISSIONS: 'cameraDenied',
 };
 
 function getProblemFromError(error) {
@@ -25,7 +23,7 @@ function getProblemFromError(error) {
 export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
   const { photos } = useServices();
   const navigation = useNavigation();
-  const { deniedSource, requestPermission } = usePhotoPermission();
+  const { deniedSource, setDeniedSource, requestPermission } = usePhotoPermission();
   const { isRunning, error, runAction } = useAsyncAction();
   // The system can take seconds to hand over a large photo, so the pressed button stays busy meanwhile.
   const [activeSource, setActiveSource] = useState(null);
@@ -41,13 +39,22 @@ export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
     }
   }
 
-  function pickPhoto(source) {
-    runAction(async () => {
-      setActiveSource(source);
-      if (!(await requestPermission(source))) return;
+  async function openPicker(source) {
+    try {
       const pickedPhoto = await photos.pickPhoto(source);
       if (pickedPhoto) await importAndOpenCrop(() => photos.importPhoto(pickedPhoto, getDesignDirectory));
       else if (navigation.isFocused()) navigation.goBack();
+    } catch (pickError) {
+      // Before Android 10, opening the camera also prompts for the library's storage permission.
+      if (pickError.code === 'ERR_USER_REJECTED_PERMISSIONS') setDeniedSource('library');
+      else throw pickError;
+    }
+  }
+
+  function pickPhoto(source) {
+    runAction(async () => {
+      setActiveSource(source);
+      if (await requestPermission(source)) await openPicker(source);
     });
   }
 
@@ -63,6 +70,7 @@ export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
 
   return {
     isImporting,
+    deniedSource,
     busySource: isRunning ? activeSource : null,
     problem: error ? getProblemFromError(error) : PROBLEMS_BY_DENIED_SOURCE[deniedSource],
     pickPhoto,

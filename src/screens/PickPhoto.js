@@ -1,49 +1,59 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { FlowSteps } from '../components/FlowSteps';
+import { Message } from '../components/Message';
 import { Notice } from '../components/Notice';
 import { PhotoProblem } from '../components/photo/PhotoProblem';
-import { PhotoStatus } from '../components/photo/PhotoStatus';
 import { PhotoTips } from '../components/photo/PhotoTips';
 import { Screen } from '../components/Screen';
 import { usePickPhoto } from '../hooks/usePickPhoto';
-import { colors } from '../styles/theme';
+import { colors, spacing } from '../styles/theme';
+
+const SOURCE_BUTTONS = [
+  { source: 'library', label: 'Choose from library', icon: 'images-outline', variant: 'primary' },
+  { source: 'camera', label: 'Take a photo', icon: 'camera-outline', variant: 'secondary' },
+];
+
+function Body({ isImporting, problem }) {
+  if (isImporting) {
+    return (
+      <View style={styles.status}>
+        <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+        <Message title="Preparing your photo" text="A large one takes a moment." />
+      </View>
+    );
+  }
+  return problem ? <PhotoProblem problem={problem} style={styles.status} /> : <PhotoTips />;
+}
 
 export function PickPhotoScreen({ route }) {
-  const { isImporting, busySource, problem, pickPhoto, openSystemSettings } = usePickPhoto(route.params);
+  const { isImporting, deniedSource, busySource, problem, pickPhoto, openSystemSettings } = usePickPhoto(route.params);
 
-  function getButtonProps(source) {
-    return { isDisabled: isImporting, isBusy: !isImporting && busySource === source, onPress: () => pickPhoto(source) };
-  }
-
-  function renderBody() {
-    if (isImporting) {
-      return (
-        <PhotoStatus
-          symbol={<ActivityIndicator color={colors.onAccentSurface} aria-hidden />}
-          discColor={colors.accentSurface}
-          title="Preparing your photo"
-          message="This takes a moment for a large one."
-        />
-      );
-    }
-    return problem ? <PhotoProblem problem={problem} onOpenSettings={openSystemSettings} /> : <PhotoTips />;
-  }
+  const footer = SOURCE_BUTTONS.map(({ source, ...buttonProps }) => (
+    <Button
+      key={source}
+      {...buttonProps}
+      isDisabled={isImporting}
+      isBusy={!isImporting && source === busySource}
+      onPress={() => pickPhoto(source)}
+      {...(source === deniedSource && {
+        label: 'Open settings',
+        icon: 'settings-outline',
+        onPress: openSystemSettings,
+      })}
+    />
+  ));
 
   return (
-    <Screen
-      title="Choose a photo"
-      footer={
-        <>
-          <Button label="Choose from library" icon="images-outline" {...getButtonProps('library')} />
-          <Button label="Take a photo" icon="camera-outline" variant="secondary" {...getButtonProps('camera')} />
-        </>
-      }
-    >
+    <Screen title="Choose a photo" footer={footer}>
       <FlowSteps step={1} />
-      {renderBody()}
+      <Body isImporting={isImporting} problem={problem} />
       <Notice icon="lock-closed-outline" message="Your photo stays on this phone. It is never uploaded." />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+});

@@ -1,68 +1,48 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { colors, spacing } from '../../styles/theme';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { PhotoStatus } from './PhotoStatus';
+import { Message } from '../Message';
 
 const PROBLEMS = {
   libraryDenied: {
     icon: 'images-outline',
     title: 'Photo access is off',
-    message: 'Allow Threadlight to see your photos in Settings, then come back.',
-    isPermission: true,
+    text: 'Allow Threadlight to see your photos in Settings, then come back.',
   },
   cameraDenied: {
     icon: 'camera-outline',
     title: 'Camera access is off',
-    message: 'Allow Threadlight to use the camera in Settings, then come back.',
-    isPermission: true,
+    text: 'Allow Threadlight to use the camera in Settings, then come back.',
   },
   noCamera: {
     icon: 'camera-outline',
     title: 'No camera app found',
-    message: 'Choose a photo from your library instead.',
+    text: 'Choose a photo from your library instead.',
   },
   unreadable: {
     icon: 'image-outline',
     title: 'That photo can’t be opened',
-    message: 'The file is damaged or isn’t a picture. Try another photo, or a screenshot of this one.',
+    text: 'The file is damaged or isn’t a picture. Try another photo, or a screenshot of this one.',
   },
   tooLarge: {
     icon: 'expand-outline',
     title: 'That photo is too large',
-    message: 'It has more than 250 megapixels. Try a smaller copy, or a screenshot of it.',
+    text: 'It has more than 250 megapixels. Try a smaller copy, or a screenshot of it.',
   },
   storageFull: {
     icon: 'file-tray-full-outline',
     title: 'Your phone is full',
-    message: 'There is no room to keep the photo. Free up some space, then try again.',
+    text: 'There is no room to keep the photo. Free up some space, then try again.',
   },
 };
 
 /** Says why there is no photo and what to do next. `problem` is a key of PROBLEMS. */
-export function PhotoProblem({ problem, onOpenSettings }) {
-  const { icon, title, message, isPermission } = PROBLEMS[problem];
-  return (
-    <PhotoStatus
-      symbol={<Icon name={icon} size={28} color={isPermission ? colors.onWarningSurface : colors.error} />}
-      discColor={isPermission ? colors.warningSurface : colors.errorSurface}
-      title={title}
-      message={message}
-    >
-      {isPermission && (
-        <Button
-          label="Open settings"
-          icon="settings-outline"
-          variant="accent"
-          onPress={onOpenSettings}
-          style={styles.button}
-        />
-      )}
-    </PhotoStatus>
-  );
-}
+export function PhotoProblem({ problem, style }) {
+  const { icon, title, text } = PROBLEMS[problem];
 
-const styles = StyleSheet.create({
-  button: { marginTop: spacing.xs },
-});
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${text}`);
+  }, [title, text]);
+
+  return <Message icon={icon} title={title} text={text} style={style} />;
+}
