@@ -1,3 +1,54 @@
-export function PrintTemplateScreen() {
-  return null;
+import { useState } from 'react';
+
+import { AppText } from '../components/AppText';
+import { Screen } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { CalibrationNote } from '../components/template/CalibrationNote';
+import { FittedArea } from '../components/template/FittedArea';
+import { SheetCloseUp } from '../components/template/SheetCloseUp';
+import { TemplateActions } from '../components/template/TemplateActions';
+import { TileMap } from '../components/template/TileMap';
+import { useDesign } from '../hooks/useDesign';
+import { useTemplateExport } from '../hooks/useTemplateExport';
+import { useTemplateLayout } from '../hooks/useTemplateLayout';
+import { colors } from '../styles/theme';
+import { describeSheetCount } from '../template/describeSheet';
+import { PAPER_SIZES_MM } from '../template/paper';
+
+const PAPER_OPTIONS = Object.keys(PAPER_SIZES_MM).map((paper) => ({ value: paper, label: paper }));
+const MIN_MAP_HEIGHT = 270;
+
+export function PrintTemplateScreen({ route }) {
+  const entry = useDesign(route.params.designId);
+  const { templateLayout, paper, setPaper } = useTemplateLayout(entry.design);
+  const templateExport = useTemplateExport(entry, paper);
+  const [closeUpIndex, setCloseUpIndex] = useState(null);
+  const hint = templateLayout.sheets.length === 1 ? 'Tap it to see it up close' : 'Tap one to see it up close';
+
+  return (
+    <>
+      <Screen title="Print template" footer={<TemplateActions {...templateExport} />}>
+        <SegmentedControl label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
+        <FittedArea minHeight={MIN_MAP_HEIGHT}>
+          {(space) => <TileMap templateLayout={templateLayout} space={space} onSelect={setCloseUpIndex} />}
+        </FittedArea>
+        <AppText variant="small" color={colors.textMuted} isCentered>
+          <AppText variant="small" weight="bold">
+            {describeSheetCount(templateLayout)} and an overview page
+          </AppText>
+          {'\n'}
+          {hint}
+        </AppText>
+        <CalibrationNote paper={paper} />
+      </Screen>
+      {closeUpIndex !== null && (
+        <SheetCloseUp
+          templateLayout={templateLayout}
+          sheetIndex={closeUpIndex}
+          onSelect={setCloseUpIndex}
+          onClose={() => setCloseUpIndex(null)}
+        />
+      )}
+    </>
+  );
 }

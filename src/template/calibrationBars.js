@@ -15,11 +15,16 @@ const LABEL_OFFSET_MM = 5.2;
 const RIGHT = { x: 1, y: 0 };
 const UP = { x: 0, y: -1 };
 
+/** Returns the length of each tick along a bar of `barLengthMm`, including both ends. */
+export function getTickLengthsMm(barLengthMm) {
+  return Array.from({ length: barLengthMm / TICK_INTERVAL_MM + 1 }, (_, index) =>
+    (index * TICK_INTERVAL_MM) % MAJOR_TICK_INTERVAL_MM === 0 ? MAJOR_TICK_MM : MINOR_TICK_MM,
+  );
+}
+
 function drawBar(start, lengthMm, direction, tickDirection) {
-  const ticks = Array.from({ length: lengthMm / TICK_INTERVAL_MM + 1 }, (_, index) => {
-    const distanceMm = index * TICK_INTERVAL_MM;
-    const tickStart = movePoint(start, direction, distanceMm);
-    const tickMm = distanceMm % MAJOR_TICK_INTERVAL_MM === 0 ? MAJOR_TICK_MM : MINOR_TICK_MM;
+  const ticks = getTickLengthsMm(lengthMm).map((tickMm, index) => {
+    const tickStart = movePoint(start, direction, index * TICK_INTERVAL_MM);
     return createLine(tickStart, movePoint(tickStart, tickDirection, tickMm));
   });
   const labelCentre = movePoint(movePoint(start, direction, lengthMm / 2), tickDirection, LABEL_OFFSET_MM);

@@ -4,6 +4,7 @@ import { describeNumbering, getBoardFacts } from './boardFacts';
 import { createBox, expandBox } from './boxes';
 import { CALIBRATION_BAR_MM, drawCalibrationBars, SECOND_BAR_MM } from './calibrationBars';
 import { getCheckDistances } from './checkDistances';
+import { describeSheetCount } from './describeSheet';
 import { PAPER_MARGIN_MM, PAPER_SIZES_MM } from './paper';
 import { createLine, createText } from './shapes';
 import { getMaxTextWidthMm } from './sheetText';
@@ -37,8 +38,7 @@ function drawRows(texts, x, y, style) {
 function drawHeader(layout, { left, top, right }) {
   const title = layout.name ?? 'Nail template';
   const titleSizeMm = Math.min(TITLE_SIZE_MM, (right - left) / getMaxTextWidthMm(title, 1));
-  const sheetCount = layout.sheets.length === 1 ? '1 sheet' : `${layout.sheets.length} sheets`;
-  const subtitle = `Threadlight template: this overview and ${sheetCount} of ${layout.paper} paper`;
+  const subtitle = `Threadlight template: this overview and ${describeSheetCount(layout)} of ${layout.paper} paper`;
   return [
     createText(title, { x: left, y: top + TITLE_BASELINE_MM }, { sizeMm: titleSizeMm, isBold: true }),
     createText(subtitle, { x: left, y: top + SUBTITLE_BASELINE_MM }, BODY),

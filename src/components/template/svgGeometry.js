@@ -1,0 +1,23 @@
+import { getBoxSize } from '../../template/boxes';
+
+export function formatViewBox(box) {
+  const { width, height } = getBoxSize(box);
+  return `${box.left} ${box.top} ${width} ${height}`;
+}
+
+/** Returns the path data of circles, each `{ centre, radiusMm }`. One Path is much cheaper than a view per circle. */
+export function formatCirclesPath(circles) {
+  return circles
+    .map(({ centre, radiusMm: radius }) => {
+      const arc = `a${radius} ${radius} 0 1 0`;
+      return `M${centre.x - radius} ${centre.y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+    })
+    .join('');
+}
+
+/** Returns the `scale`, in points per mm, and the size at which `box` fits in `space`. */
+export function fitBox(box, space) {
+  const { width, height } = getBoxSize(box);
+  const scale = Math.min(space.width / width, space.height / height);
+  return { scale, width: width * scale, height: height * scale };
+}
