@@ -1,13 +1,9 @@
 'worklet';
 
+import { BOARD_LIMITS, SHAPES, THREAD_COLOURS } from '../board/boardSettings';
 import { IMAGE_SIZE } from './luminance';
 
-const RANGES = {
-  boardSizeMm: { min: 150, max: 1200, isInteger: false },
-  nailCount: { min: 60, max: 400, isInteger: true },
-  threadMm: { min: 0.1, max: 2, isInteger: false },
-  maxLines: { min: 500, max: 6000, isInteger: true },
-};
+const INTEGER_SETTINGS = ['nailCount', 'maxLines'];
 
 function assertOneOf(name, value, allowedValues) {
   if (!allowedValues.includes(value)) {
@@ -15,7 +11,8 @@ function assertOneOf(name, value, allowedValues) {
   }
 }
 
-function assertInRange(name, value, { min, max, isInteger }) {
+function assertInRange(name, value, { min, max }) {
+  const isInteger = INTEGER_SETTINGS.includes(name);
   if (typeof value !== 'number') {
     throw new TypeError(`${name} must be a number, received ${typeof value} ${value}`);
   }
@@ -30,9 +27,9 @@ export function assertSettings(settings) {
   if (typeof settings !== 'object' || settings === null) {
     throw new TypeError(`settings must be an object, received ${settings}`);
   }
-  assertOneOf('shape', settings.shape, ['round', 'square']);
-  assertOneOf('threadColour', settings.threadColour, ['black', 'white']);
-  Object.keys(RANGES).forEach((name) => assertInRange(name, settings[name], RANGES[name]));
+  assertOneOf('shape', settings.shape, SHAPES);
+  assertOneOf('threadColour', settings.threadColour, THREAD_COLOURS);
+  Object.keys(BOARD_LIMITS).forEach((name) => assertInRange(name, settings[name], BOARD_LIMITS[name]));
 }
 
 /** Throws a TypeError or RangeError unless `luminance` holds one byte per pixel of the image. */

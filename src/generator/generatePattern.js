@@ -3,6 +3,7 @@
 import { assertLuminance, assertSettings } from './assertArguments';
 import { createResidual } from './residual';
 import { getEstimatedHours, getThreadLengthM } from './statistics';
+import { createTarget } from './target';
 import { walkNails } from './walk';
 
 /** Stored with each pattern. Raise it when a change gives another sequence for the same input. */
@@ -33,9 +34,9 @@ export function generatePattern({ luminance, settings, onProgress, isCancelled }
   assertSettings(settings);
   if (isCancelled?.()) return null;
 
-  const residual = createResidual(luminance, settings);
-  if (!residual) return createPattern({ sequence: [0], stopReason: 'noImprovement' }, settings);
+  const target = createTarget(luminance, settings);
+  if (!target) return createPattern({ sequence: [0], stopReason: 'noImprovement' }, settings);
 
-  const walk = walkNails({ residual, settings, onProgress, isCancelled });
+  const walk = walkNails({ residual: createResidual(target, settings), settings, onProgress, isCancelled });
   return walk && createPattern(walk, settings);
 }

@@ -10,7 +10,8 @@ function runJobInWorker(pixels, settings, reportProgress, cancellationFlag) {
     pixels,
     settings,
     onProgress: (progress) => scheduleOnRN(reportProgress, progress),
-    isCancelled: () => cancellationFlag.getDirty(),
+    // getDirty would race with the JS thread's write; getBlocking takes the lock.
+    isCancelled: () => cancellationFlag.getBlocking(),
   });
 }
 
@@ -24,8 +25,7 @@ export function createGeneratorWorker() {
     let cancellationFlag = null;
 
     async function execute(reportProgress) {
-      // The job sets no timer, and the event loop would wake the thread every 16 ms for the life of the app.
-      runtime ??= createWorkletRuntime({ name: 'generator', enableEventLoop: false });
+      runtime ??= createWorkletRuntime({ name: 'generator' });
       cancellationFlag = createSynchronizable(false);
       // The library caches what it sends by identity and freezes objects in development, so it gets copies.
       const args = [pixels.slice(), { ...settings }, reportProgress, cancellationFlag];

@@ -1,0 +1,97 @@
+'worklet';
+
+import { blurGrid, getDarkness, getHistogram, getPercentile, GRID_SIZE, MAX_DARKNESS } from './grid';
+import { getDarknessBudget } from './opacity';
+import { getTuning } from './tuning';
+
+const MAX_BLANK_DARKNESS = 0.04;
+const MIN_SUBJECT_DARKNESS = 0.15;
+const MAX_CONTRAST_GAIN = 4;
+const SMOOTHING_RADIUS = 1;
+const UNSHARP_RADIUS = 7;
+const SHADOW_EXPONENT = 5;
+// Standard deviation of the weight around the centre, as a fraction of the board's radius.
+const CENTRE_SIGMA = 0.45;
+const EDGE_WEIGHT = 0.02;
+const MAX_BUDGET_RATIO = 1.3;
+
+/** A photo is blank when it is within sensor noise of the bare board and has no small subject either. */
+function isBlank(histogram) {
+  return getPercentile(histogram, 0.99) < MAX_BLANK_DARKNESS && getPercentile(histogram, 0.999) < MIN_SUBJECT_DARKNESS;
+}
+
+/** Stretches the 1st–99th percentile to 0–1. The gain is capped, and a flat photo keeps its tone. */
+function stretchContrast(darkness, histogram) {
+  const low = getPercentile(histogram, 0.01);
+  const range = getPercentile(histogram, 0.99) - low;
+  const gain = Math.min(MAX_CONTRAST_GAIN, 1 / range);
+  const stretchedLow = range * gain < 1 ? (low * (1 - range * gain)) / (1 - range) : 0;
+  const tones = Float32Array.from(histogram, (_, value) =>
+    Math.min(1, Math.max(0, stretchedLow + gain * (value / MAX_DARKNESS - low))),
+  );
+  return new Float32Array(darkness).map((value) => tones[value]);
+}
+
+/** Returns each cell's importance, which is highest at the centre, where the face is. */
+function getCentreWeights(shape) {
+  const falloffs = Float32Array.from({ length: GRID_SIZE }, (_, cell) => {
+    const distance = (2 * cell + 1) / GRID_SIZE - 1;
+    return Math.exp(-((distance / CENTRE_SIGMA) ** 2) / 2);
+  });
+  const weights = new Float32Array(GRID_SIZE * GRID_SIZE);
+  for (let y = 0, index = 0; y < GRID_SIZE; y++) {
+    for (let x = 0; x < GRID_SIZE; x++, index++) {
+      weights[index] =
+        EDGE_WEIGHT + (shape === 'round' ? falloffs[x] * falloffs[y] : Math.min(falloffs[x], falloffs[y]));
+    }
+  }
+  return weights;
+}
+
+function getWeightedMean(values, weights) {
+  let sum = 0;
+  let weightSum = 0;
+  for (let index = 0, cellCount = values.length; index < cellCount; index++) {
+    sum += values[index] * weights[index];
+    weightSum += weights[index];
+  }
+  return sum / weightSum;
+}
+
+/** Returns the darkness that thread should supply: the tone curve plus an unsharp mask. */
+function getTargetDarkness(tones, { minDarkness, midtoneGain, shadowGain, detailGain, detailDamping }) {
+  const localMeans = blurGrid(blurGrid(tones, UNSHARP_RADIUS), UNSHARP_RADIUS);
+  return tones.map((tone, index) => {
+    const detail = tone - localMeans[index];
+    const dampedDetail = detail / (1 + detailDamping * (detail < 0 ? -detail : detail));
+    return minDarkness + midtoneGain * tone + shadowGain * tone ** SHADOW_EXPONENT + detailGain * dampedDetail;
+  });
+}
+
+/** Scales a target down that `maxLines` lines cannot supply, so that they are not all spent on its darkest part. */
+function fitToBudget(darkness, centreWeights, settings) {
+  const scale = (MAX_BUDGET_RATIO * getDarknessBudget(settings)) / getWeightedMean(darkness, centreWeights);
+  return scale < 1 ? darkness.map((value) => value * scale) : darkness;
+}
+
+/** Returns how much an error in each cell counts. The mean is 1, so a weighted score is still a darkness. */
+function getWeights(tones, centreWeights, { shadowWeight }) {
+  const weights = centreWeights.map((weight, index) => weight * (1 - (1 - shadowWeight) * tones[index]));
+  const meanWeight = weights.reduce((sum, weight) => sum + weight, 0) / weights.length;
+  return weights.map((weight) => weight / meanWeight);
+}
+
+/** Returns `{ darkness, weights }` per grid cell, or null for a blank photo. Every weight is positive. */
+export function createTarget(luminance, settings) {
+  const photoDarkness = getDarkness(luminance, settings.threadColour);
+  const histogram = getHistogram(photoDarkness, settings.shape);
+  if (isBlank(histogram)) return null;
+
+  const tuning = getTuning(settings);
+  const tones = blurGrid(stretchContrast(photoDarkness, histogram), SMOOTHING_RADIUS);
+  const centreWeights = getCentreWeights(settings.shape);
+  return {
+    darkness: fitToBudget(getTargetDarkness(tones, tuning), centreWeights, settings),
+    weights: getWeights(tones, centreWeights, tuning),
+  };
+}
