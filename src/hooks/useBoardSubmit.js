@@ -44,7 +44,7 @@ export function useBoardSubmit({ design, isDirty }, entry) {
     if (!entry) saveAndOpen('Generating', () => store.createDesign(design));
     else if (!isStale)
       saveAndOpen(hasPattern ? 'DesignDetail' : 'Generating', () => store.renameDesign(design.id, design.name));
-    else if (hasPattern) setQuestion({ type: 'regenerate' });
+    else if (hasPattern && entry.design.patternSummary.lineCount > 0) setQuestion({ type: 'regenerate' });
     else regenerate();
   }
 

@@ -3,6 +3,7 @@ import { ActionSheetIOS, Platform } from 'react-native';
 
 import App from '../../App';
 import { createFakeServices } from '../fakes/services';
+import { seedDesign } from './seedDesign';
 
 /** Runs pending promises, and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 0) {
@@ -53,4 +54,10 @@ export async function chooseMenuItem(label) {
     fireEvent.press(screen.getByText(label));
   }
   await advanceTime(500);
+}
+
+/** Starts the app with one stored design; `options` go to seedDesign. Resolves to the services. */
+export async function renderAppWithDesign(options, services = createFakeServices()) {
+  await seedDesign(services, options);
+  return renderApp(services);
 }

@@ -47,7 +47,7 @@ export function AdRemovalCard() {
         {adsRemoved ? 'Thank you for supporting Threadlight.' : 'One payment removes the ads for good.'}
       </AppText>
       {notice && <Notice {...notice} action={notice.canRetry && retryAction} />}
-      {!adsRemoved && (
+      {!adsRemoved && product.status !== 'unavailable' && (
         <View>
           <Button
             label={getPurchaseLabel(product)}

@@ -1,0 +1,15 @@
+import { pressControl, renderApp } from './renderApp';
+
+/** Starts the app, picks a photo from the library and accepts its crop. Resolves to the services. */
+export async function openNewBoardSettings(services) {
+  const usedServices = await renderApp(services);
+  await pressControl('New design');
+  await pressControl('Choose from library');
+  await pressControl('Next');
+  return usedServices;
+}
+
+/** Returns the stored records of `type` ('design', 'pattern' or 'progress'). */
+export function listStoredRecords({ keyValueStore }, type) {
+  return [...keyValueStore.values].filter(([key]) => key.startsWith(`${type}:`)).map(([, json]) => JSON.parse(json));
+}
