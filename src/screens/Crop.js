@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SHAPE_OPTIONS } from '../board/describeBoard';
 import { Button } from '../components/Button';
@@ -9,9 +9,13 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { useCrop } from '../hooks/useCrop';
 import { layout, spacing } from '../styles/theme';
 
+/** In a shorter window the mask needs the room that the steps would take. */
+const MIN_HEIGHT_FOR_STEPS = 640;
+
 export function CropScreen({ route }) {
   const { sourceImagePath, sourceImageSize, isEditing } = route.params;
   const { crop, setCrop, shape, setShape, confirmCrop } = useCrop(route.params);
+  const hasRoomForSteps = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS;
 
   return (
     <Screen
@@ -24,7 +28,7 @@ export function CropScreen({ route }) {
         </>
       }
     >
-      {!isEditing && (
+      {!isEditing && hasRoomForSteps && (
         <View style={[layout.column, styles.steps]}>
           <FlowSteps step={2} />
         </View>

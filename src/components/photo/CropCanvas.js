@@ -15,7 +15,7 @@ export function CropCanvas({ uri, imageSize, crop, shape, stageSize, frameSize, 
   const gestureCropRef = useRef(null);
 
   useEffect(() => {
-    // After a gesture CropZoom is already there, or is animating back from an overshoot.
+    // After a gesture CropZoom is already there, or is animating back from a pinch that crossed an edge.
     if (crop === gestureCropRef.current) return;
     const transform = getTransformFromCrop(crop, frameSize, imageSize);
     cropZoomRef.current.setTransformState({ ...transform, ...NO_ROTATION }, false);
@@ -34,7 +34,7 @@ export function CropCanvas({ uri, imageSize, crop, shape, stageSize, frameSize, 
       cropSize={{ width: frameSize, height: frameSize }}
       resolution={imageSize}
       maxScale={getMaxZoom(imageSize)}
-      panMode="friction"
+      panMode="clamp"
       scaleMode="clamp"
       onPanEnd={handleGestureEnd}
       onPinchEnd={handleGestureEnd}

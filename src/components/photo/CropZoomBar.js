@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { getMaxZoom, getZoom, isLowDetailCrop } from '../../board/crop';
+import { getDefaultCrop, getMaxZoom, getZoom, isLowDetailCrop } from '../../board/crop';
 import { colors, layout, radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -9,9 +9,9 @@ import { IconButton } from '../IconButton';
 const ZOOM_TOLERANCE = 0.001;
 const HINT = 'Pinch and drag until the face fills the board';
 
-function getWarning(crop, imageSize, canZoomOut) {
-  if (!isLowDetailCrop(crop, imageSize)) return null;
-  return canZoomOut ? 'Small crop: detail will be low. Zoom out.' : 'Small photo: detail will be low.';
+function getWarning(crop, imageSize) {
+  if (isLowDetailCrop(getDefaultCrop(imageSize), imageSize)) return 'Detail will be low.\nThis photo is small.';
+  return isLowDetailCrop(crop, imageSize) ? 'Detail will be low.\nZoom out a little.' : null;
 }
 
 function ZoomButton({ isEnabled, ...props }) {
@@ -23,7 +23,7 @@ export function CropZoomBar({ crop, imageSize, onZoomIn, onZoomOut }) {
   const zoom = getZoom(crop, imageSize);
   const canZoomOut = zoom > 1 + ZOOM_TOLERANCE;
   const canZoomIn = zoom < getMaxZoom(imageSize) - ZOOM_TOLERANCE;
-  const warning = getWarning(crop, imageSize, canZoomOut);
+  const warning = getWarning(crop, imageSize);
 
   useEffect(() => {
     if (warning) AccessibilityInfo.announceForAccessibility(warning);

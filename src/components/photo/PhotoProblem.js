@@ -20,7 +20,7 @@ const PROBLEMS = {
     text: 'Choose a photo from your library instead.',
   },
   unreadable: {
-    icon: 'image-outline',
+    icon: 'alert-circle-outline',
     title: 'That photo can’t be opened',
     text: 'The file is damaged or isn’t a picture. Try another photo, or a screenshot of this one.',
   },

@@ -35,7 +35,7 @@ export function PhotoTips() {
 }
 
 const styles = StyleSheet.create({
-  tips: { flexGrow: 1, gap: spacing.md },
+  tips: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
   example: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
   picture: { flex: 1, aspectRatio: 1, borderRadius: radii.pill },
   bullet: { width: 28, height: 28, borderRadius: radii.pill, backgroundColor: colors.accent },
