@@ -42,7 +42,7 @@ export const SCENARIOS = [
     name: 'template',
     isOnAllDevices: true,
     designs: [{}],
-    prepare(services) {
+    prepare: (services) => {
       services.printing.printPdf = () => Promise.reject(new Error('Printing job encountered an error'));
     },
     async run(page, capture) {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Screen } from '../components/Screen';
@@ -32,13 +33,14 @@ export function PrintTemplateScreen({ route }) {
         <FittedArea minHeight={MIN_MAP_HEIGHT}>
           {(space) => <TileMap templateLayout={templateLayout} space={space} onSelect={setCloseUpIndex} />}
         </FittedArea>
-        <AppText variant="small" color={colors.textMuted} isCentered>
-          <AppText variant="small" weight="bold">
+        <View>
+          <AppText variant="small" weight="bold" isCentered>
             {describeSheetCount(templateLayout)} and an overview page
           </AppText>
-          {'\n'}
-          {hint}
-        </AppText>
+          <AppText variant="small" color={colors.textMuted} isCentered>
+            {hint}
+          </AppText>
+        </View>
         <CalibrationNote paper={paper} />
       </Screen>
       {closeUpIndex !== null && (

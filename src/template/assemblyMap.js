@@ -1,24 +1,28 @@
-import { getBoxCentre, getBoxSize } from './boxes';
+import { getBoxCentre, getBoxSize, movePoint } from './boxes';
 import { getDistanceFromEdge } from './freeSpace';
 import { createCentredText, createDot, createLines, createText, GREY } from './shapes';
 
 const SHEET_LABEL = { sizeMm: 3.6, isBold: true };
 const FIRST_NAIL_LABEL = { sizeMm: 2.6 };
+const FIRST_NAIL_LABEL_DIRECTION = { x: 0.28, y: 0.96 };
+const FIRST_NAIL_LABEL_OFFSET_MM = 4;
 const NAIL_RADIUS_MM = 0.22;
 const FIRST_NAIL_RADIUS_MM = 1;
 
 // Fractions of a sheet's width and height at which its label may go, in order of preference.
 const LABEL_FRACTIONS = [0.5, 0.3, 0.7];
-// A label this far from the board's edge, at true size, is clear of the nails at any map scale.
-const LABEL_CLEARANCE_MM = 45;
+// Distance that a label keeps from the board's edge, at true size. It grows with the board as the map's scale falls.
+const MIN_LABEL_CLEARANCE_MM = 30;
+const LABEL_CLEARANCE_FRACTION = 0.045;
 
 /** Returns the point of `sheet` for its label on a map: its centre, unless the nails pass too close. */
 export function findMapLabelPoint(board, { visibleBox }) {
   const { width, height } = getBoxSize(visibleBox);
+  const requiredClearanceMm = Math.max(MIN_LABEL_CLEARANCE_MM, board.boardSizeMm * LABEL_CLEARANCE_FRACTION);
   const candidates = LABEL_FRACTIONS.flatMap((yFraction) =>
     LABEL_FRACTIONS.map((xFraction) => {
       const point = { x: visibleBox.left + xFraction * width, y: visibleBox.top + yFraction * height };
-      return { point, clearanceMm: Math.min(getDistanceFromEdge(board, point), LABEL_CLEARANCE_MM) };
+      return { point, clearanceMm: Math.min(getDistanceFromEdge(board, point), requiredClearanceMm) };
     }),
   );
   return candidates.reduce((best, candidate) => (candidate.clearanceMm > best.clearanceMm ? candidate : best)).point;
@@ -52,7 +56,11 @@ export function drawAssemblyMap(layout, area) {
       ...createLines(getClosedCorners(sheet.visibleBox).map(toPagePoint), { grey: GREY }),
       createCentredText(sheet.label, toPagePoint(findMapLabelPoint(layout.board, sheet)), SHEET_LABEL),
     ]),
-    createText('Nail 0', { x: firstNail.x + 1.5, y: firstNail.y + 4 }, FIRST_NAIL_LABEL),
+    createText(
+      'Nail 0',
+      movePoint(firstNail, FIRST_NAIL_LABEL_DIRECTION, FIRST_NAIL_LABEL_OFFSET_MM),
+      FIRST_NAIL_LABEL,
+    ),
     ...layout.nails.map(({ number, position }) =>
       createDot(toPagePoint(position), number === 0 ? FIRST_NAIL_RADIUS_MM : NAIL_RADIUS_MM),
     ),

@@ -1,7 +1,7 @@
 import { createFakeServices } from '../fakes/services';
 import { measureBar, readNails } from '../support/assembleTemplate';
 import { readPdfs } from '../support/readPdfs';
-import { advanceTime, openDesign, pressControl, renderApp } from '../support/renderApp';
+import { openDesign, pressControl, renderApp } from '../support/renderApp';
 import { seedDesign } from '../support/seedDesign';
 
 it('prints an A4 template with a 100 mm calibration bar and the nail numbers 0 to 199', async () => {
@@ -12,7 +12,6 @@ it('prints an A4 template with a 100 mm calibration bar and the nail numbers 0 t
   await pressControl('Print template');
   await pressControl('A4', 'radio');
   await pressControl('Print');
-  await advanceTime(100);
 
   const [uri] = services.printing.printPdf.mock.lastCall;
   const [{ pages }] = readPdfs([services.files.readFile(uri)]);

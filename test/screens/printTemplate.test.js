@@ -1,13 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { Text as SvgText } from 'react-native-svg';
 
 import { createFakeServices } from '../fakes/services';
 import { getPageText, readPdfs } from '../support/readPdfs';
-import { advanceTime, chooseMenuItem, openDesign, pressControl, renderApp } from '../support/renderApp';
+import { chooseMenuItem, openDesign, pressControl, renderApp } from '../support/renderApp';
 import { createTestPattern, readStoredRecord, seedDesign, seedSettings } from '../support/seedDesign';
-
-const FRAME_MS = 20;
 
 async function openDetail({ settings, ...design } = {}) {
   const services = createFakeServices();
@@ -25,17 +23,21 @@ async function openTemplate(options) {
   return services;
 }
 
-async function pressAndWait(name) {
-  await pressControl(name);
-  await advanceTime(FRAME_MS);
+/** Makes the next file write wait, and returns the function that lets it finish. */
+function deferFileWrite(files) {
+  let resolveWrite;
+  jest.spyOn(files, 'writeFile').mockReturnValueOnce(new Promise((resolve) => (resolveWrite = resolve)));
+  return () => act(async () => resolveWrite());
 }
 
 function readLastPdf({ files }, method) {
   return readPdfs([files.readFile(method.mock.lastCall[0])])[0];
 }
 
-function getSheetTexts() {
-  return screen.UNSAFE_getAllByType(SvgText).map((text) => text.props.children);
+function getSheetTexts(sheetName) {
+  return within(screen.getByRole('img', { name: sheetName }))
+    .UNSAFE_getAllByType(SvgText)
+    .map((text) => text.props.children);
 }
 
 describe('the tile map', () => {
@@ -68,10 +70,12 @@ describe('the tile map', () => {
 describe('the close-up', () => {
   it('shows the same text as the sheet in the PDF', async () => {
     const services = await openTemplate();
-    await pressAndWait('Print');
+    await pressControl('Print');
     await pressControl(/^Sheet A2\./);
     expect(screen.getByText('Sheet A2 · 2 of 6')).toBeOnTheScreen();
-    expect(getSheetTexts().join('\n')).toBe(getPageText(readLastPdf(services, services.printing.printPdf).pages[2]));
+    expect(getSheetTexts('Sheet A2').join('\n')).toBe(
+      getPageText(readLastPdf(services, services.printing.printPdf).pages[2]),
+    );
   });
 
   it.each([
@@ -105,7 +109,7 @@ describe('the close-up', () => {
 describe('printing and sharing', () => {
   it('shares a file that is named after the design and stored with it', async () => {
     const { printing } = await openTemplate({ name: 'Бабушка 1/2' });
-    await pressAndWait('Share PDF');
+    await pressControl('Share PDF');
     expect(printing.sharePdf).toHaveBeenCalledWith(
       'file:///documents/designs/design-1/exports/Бабушка-1-2-template-A4.pdf',
       'Бабушка-1-2-template-A4.pdf',
@@ -115,33 +119,38 @@ describe('printing and sharing', () => {
   it('prints on the chosen paper, with the thread length and the units from Settings', async () => {
     const services = await openTemplate({ settings: { units: 'cm' } });
     await pressControl('Letter', 'radio');
-    await pressAndWait('Print');
+    await pressControl('Print');
     const [overview] = readLastPdf(services, services.printing.printPdf).pages;
     expect(overview.widthMm).toBeCloseTo(215.9);
     expect(getPageText(overview)).toMatch(/50 cm across[^]*at least 813 m/);
   });
 
   it('shows that it is preparing until the dialog opens, and no error afterwards', async () => {
-    await openTemplate();
+    const { files } = await openTemplate();
+    const finishWrite = deferFileWrite(files);
     await pressControl('Print');
     expect(screen.getByRole('button', { name: 'Preparing…' })).toBeBusy();
-    await advanceTime(FRAME_MS);
+    await finishWrite();
     expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled();
     expect(screen.queryByText('Try again')).toBeNull();
   });
 
   it('ignores Share PDF while it is preparing to print', async () => {
-    const { printing } = await openTemplate();
+    const { files, printing } = await openTemplate();
+    const finishWrite = deferFileWrite(files);
     await pressControl('Print');
-    await pressAndWait('Share PDF');
+    await pressControl('Share PDF');
+    await finishWrite();
     expect(printing.printPdf).toHaveBeenCalledTimes(1);
     expect(printing.sharePdf).not.toHaveBeenCalled();
   });
 
   it('opens no dialog after the maker has left the screen', async () => {
-    const { printing } = await openTemplate();
+    const { files, printing } = await openTemplate();
+    const finishWrite = deferFileWrite(files);
     await pressControl('Print');
-    await pressAndWait('Go back');
+    await pressControl('Go back');
+    await finishWrite();
     expect(printing.printPdf).not.toHaveBeenCalled();
   });
 
@@ -151,9 +160,9 @@ describe('printing and sharing', () => {
   ])('explains a failure of %s and repeats it on retry', async (buttonName, method, expectedTitle) => {
     const { printing } = await openTemplate();
     printing[method].mockRejectedValueOnce(new Error('Native module failed'));
-    await pressAndWait(buttonName);
+    await pressControl(buttonName);
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-    await pressAndWait('Try again');
+    await pressControl('Try again');
     expect(printing[method]).toHaveBeenCalledTimes(2);
     expect(screen.queryByText(expectedTitle)).toBeNull();
   });
@@ -164,7 +173,7 @@ describe('printing and sharing', () => {
   ])('explains the write error %s', async (errorMessage, expectedTitle) => {
     const { files, printing } = await openTemplate();
     jest.spyOn(files, 'writeFile').mockRejectedValue(new Error(errorMessage));
-    await pressAndWait('Print');
+    await pressControl('Print');
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(printing.printPdf).not.toHaveBeenCalled();
   });

@@ -30,7 +30,7 @@ function SheetPager({ templateLayout, sheetIndex, onSelect }) {
           {describeSheetNails(templateLayout, sheets[sheetIndex])}
         </AppText>
         <AppText variant="caption" color={colors.onDarkMuted} isCentered isCompact>
-          Pinch or double-tap to zoom
+          Pinch to zoom
         </AppText>
       </View>
       {renderStepButton(1, 'chevron-forward', 'Next sheet')}

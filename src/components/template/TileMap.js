@@ -1,94 +1,98 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
 
 import { getNailGapMm } from '../../board/nailGeometry';
-import { colors, layout, radii } from '../../styles/theme';
+import { colors, fonts, spacing, typography } from '../../styles/theme';
 import { findMapLabelPoint } from '../../template/assemblyMap';
-import { createCentredBox, expandBox, getBoxSize } from '../../template/boxes';
+import { getBoxSize } from '../../template/boxes';
 import { describeSheetNails } from '../../template/describeSheet';
 import { isTenthNail } from '../../template/nailLabels';
-import { AppText } from '../AppText';
+import { DIGIT_HEIGHT_EM } from '../../template/shapes';
 import { Touchable } from '../Touchable';
 import { fitBox, formatCirclesPath, formatViewBox } from './svgGeometry';
 
+// In points on the screen.
 const SHEET_GAP = 2;
-const LABEL_BOX_SIZE = 40;
 const MIN_NAIL_RADIUS = 0.6;
 const MAX_NAIL_RADIUS = 1.6;
-const TENTH_NAIL_RADIUS = 2.4;
+const TENTH_NAIL_EXTRA_RADIUS = 1.1;
 
-/** Returns the style that places `box` inside `parentBox`, both in mm, at `scale` points per mm. */
-function getFrameStyle(box, parentBox, scale) {
-  const { width, height } = getBoxSize(box);
+// At true size, so that labels shrink with the sheets of a large board and stay clear of the nails.
+const MAX_LABEL_SIZE_MM = 50;
+
+function getSheetFrame({ visibleBox }, gridBox, scale) {
+  const { width, height } = getBoxSize(visibleBox);
   return {
-    position: 'absolute',
-    left: (box.left - parentBox.left) * scale,
-    top: (box.top - parentBox.top) * scale,
-    width: width * scale,
-    height: height * scale,
+    left: (visibleBox.left - gridBox.left) * scale + SHEET_GAP / 2,
+    top: (visibleBox.top - gridBox.top) * scale + SHEET_GAP / 2,
+    width: width * scale - SHEET_GAP,
+    height: height * scale - SHEET_GAP,
   };
 }
 
-function SheetTile({ templateLayout, sheet, scale, onPress }) {
-  const box = expandBox(sheet.visibleBox, -SHEET_GAP / 2 / scale);
-  const labelPoint = findMapLabelPoint(templateLayout.board, sheet);
-  const labelBox = createCentredBox(labelPoint, LABEL_BOX_SIZE / scale, LABEL_BOX_SIZE / scale);
-  return (
-    <Touchable
-      aria-label={`Sheet ${sheet.label}. ${describeSheetNails(templateLayout, sheet)}`}
-      onPress={onPress}
-      style={[styles.sheet, getFrameStyle(box, templateLayout.gridBox, scale)]}
-    >
-      <View style={[layout.centered, getFrameStyle(labelBox, box, scale)]}>
-        <AppText variant="caption" weight="bold" color={colors.textMuted} isCompact>
-          {sheet.label}
-        </AppText>
-      </View>
-    </Touchable>
-  );
-}
-
-function MapNails({ templateLayout, scale }) {
-  const { board, nails, gridBox } = templateLayout;
+function MapNails({ board, nails, scale }) {
   const nailRadius = Math.min(MAX_NAIL_RADIUS, Math.max(MIN_NAIL_RADIUS, (getNailGapMm(board) * scale) / 4));
   const formatNails = (subset, radius) =>
     formatCirclesPath(subset.map(({ position }) => ({ centre: position, radiusMm: radius / scale })));
   const tenthNails = nails.filter(({ number }) => isTenthNail(number));
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.nails]}>
-      <Svg width="100%" height="100%" viewBox={formatViewBox(gridBox)}>
-        <Path d={formatNails(nails, nailRadius)} fill={colors.text} />
-        <Path d={formatNails(tenthNails, TENTH_NAIL_RADIUS)} fill={colors.primary} />
-      </Svg>
-    </View>
+    <>
+      <Path d={formatNails(nails, nailRadius)} fill={colors.text} />
+      <Path d={formatNails(tenthNails, nailRadius + TENTH_NAIL_EXTRA_RADIUS)} fill={colors.primary} />
+    </>
+  );
+}
+
+function MapLabel({ board, sheet, scale }) {
+  const { x, y } = findMapLabelPoint(board, sheet);
+  const sizeMm = Math.min(typography.small.fontSize / scale, MAX_LABEL_SIZE_MM);
+  return (
+    <Text
+      x={x}
+      y={y + (sizeMm * DIGIT_HEIGHT_EM) / 2}
+      fontFamily={fonts.bold}
+      fontSize={sizeMm}
+      textAnchor="middle"
+      fill={colors.textMuted}
+    >
+      {sheet.label}
+    </Text>
   );
 }
 
 /** The joined sheets with their nails, fitted into `space`. Pressing a sheet calls `onSelect` with its index. */
 export function TileMap({ templateLayout, space, onSelect }) {
-  const { scale, width, height } = fitBox(templateLayout.gridBox, space);
+  const { board, nails, sheets, gridBox } = templateLayout;
+  const { scale, width, height } = fitBox(gridBox, space);
   return (
     <View style={{ width, height }}>
-      {templateLayout.sheets.map((sheet, index) => (
-        <SheetTile
+      {sheets.map((sheet, index) => (
+        <Touchable
           key={sheet.label}
-          templateLayout={templateLayout}
-          sheet={sheet}
-          scale={scale}
+          aria-label={`Sheet ${sheet.label}. ${describeSheetNails(templateLayout, sheet)}`}
           onPress={() => onSelect(index)}
+          style={[styles.sheet, getSheetFrame(sheet, gridBox, scale)]}
         />
       ))}
-      <MapNails templateLayout={templateLayout} scale={scale} />
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
+        <Svg width="100%" height="100%" viewBox={formatViewBox(gridBox)}>
+          <MapNails board={board} nails={nails} scale={scale} />
+          {sheets.map((sheet) => (
+            <MapLabel key={sheet.label} board={board} sheet={sheet} scale={scale} />
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: {
+    position: 'absolute',
     backgroundColor: colors.surface,
-    borderRadius: radii.input / 3,
+    borderRadius: spacing.xs,
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },
-  nails: { pointerEvents: 'none' },
+  drawing: { pointerEvents: 'none' },
 });

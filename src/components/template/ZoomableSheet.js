@@ -8,7 +8,7 @@ import { drawSheet } from '../../template/drawSheet';
 import { SheetPicture } from './SheetPicture';
 import { fitBox } from './svgGeometry';
 
-const MAX_ZOOM = 5;
+const MAX_ZOOM = 4;
 
 /** The visible part of the page at the screen's resolution, since a zoomed Svg is only a stretched bitmap. */
 function SharpRegion({ page, pointsPerMm, region }) {
