@@ -1,4 +1,4 @@
-import { findLineNumbers } from '../../src/threading/lineSearch.js';
+import { createTestPattern } from '../../test/support/seedDesign.js';
 import { openDesign, pressControl, typeText, waitForText } from '../support/actions.mjs';
 import { createSeed } from '../support/seed.mjs';
 
@@ -68,7 +68,7 @@ export const SCENARIOS = [
   createScenario({
     async run(page, capture) {
       await openGuide(page);
-      await pressControl(page, /^Not there/);
+      await pressControl(page, /Not there/);
       await capture('search-empty');
       await typeNails(page, 12, 13);
       await capture('search-not-found');
@@ -77,16 +77,23 @@ export const SCENARIOS = [
       const sequence = await readSequence(IN_PROGRESS);
       await typeNails(page, sequence[1404], sequence[1403]);
       await capture('search-reversed');
-      const repeatIndex = sequence.findIndex(
-        (nail, index) => findLineNumbers(sequence, nail, sequence[index + 1], 0).length > 1,
-      );
-      if (repeatIndex !== -1) {
-        await typeNails(page, sequence[repeatIndex], sequence[repeatIndex + 1]);
-        await capture('search-repeated');
-      }
       await pressControl(page, 'By line number', 'radio');
       await typeText(page, 'Line number', '2000');
       await capture('search-line-number');
+    },
+  }),
+  createScenario({
+    designs: [
+      {
+        pattern: createTestPattern({ lineCount: 8, sequence: [0, 75, 172, 21, 140, 33, 75, 172, 60] }),
+        progress: { currentLine: 7 },
+      },
+    ],
+    async run(page, capture) {
+      await openGuide(page);
+      await pressControl(page, /Not there/);
+      await typeNails(page, 75, 172);
+      await capture('search-repeated');
     },
   }),
   createScenario({
@@ -104,7 +111,7 @@ export const SCENARIOS = [
     },
   }),
   createScenario({
-    designs: [{ ...IN_PROGRESS, board: { shape: 'square', threadColour: 'white', threadMm: 0.15 } }],
+    designs: [{ progress: { currentLine: 600 }, board: { shape: 'square', threadColour: 'white', threadMm: 0.15 } }],
     async run(page, capture) {
       await openGuide(page);
       await capture('square-white');

@@ -55,12 +55,18 @@ export function useGuideSteps({ designId, pattern, isPaused }) {
     moveTo(stepBack(getProgress()), { isForwardStep: false });
   }
 
+  function suppressDoubleTap() {
+    tryAcquireForward(performance.now(), DOUBLE_TAP_WINDOW_MS);
+    tryAcquireBack(performance.now(), DOUBLE_TAP_WINDOW_MS);
+  }
+
   return {
     announcement,
     announceLine,
     moveForward: () => moveForward(DOUBLE_TAP_WINDOW_MS),
     moveForwardAutomatically: () => moveForward(AUTOMATIC_STEP_WINDOW_MS),
     moveBack,
+    suppressDoubleTap,
     moveToLine: (lineNumber) =>
       moveTo(jumpToLine(getProgress(), lineNumber, pattern.lineCount), { isForwardStep: false }),
   };

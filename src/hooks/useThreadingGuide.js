@@ -52,11 +52,6 @@ export function useThreadingGuide(designId) {
     steps.moveBack();
   }
 
-  function moveToLine(lineNumber) {
-    setSheetName(null);
-    steps.moveToLine(lineNumber);
-  }
-
   function toggleHandsFree() {
     setIsHandsFree(!isHandsFree);
     if (!isHandsFree) repeatAnnouncement();
@@ -64,7 +59,14 @@ export function useThreadingGuide(designId) {
 
   function closeSheet() {
     setSheetName(null);
-    if (!settings.hasSeenThreadingHelp) updateSettings({ hasSeenThreadingHelp: true });
+    // The second tap of a double tap lands on the guide below the sheet.
+    steps.suppressDoubleTap();
+    if (sheetName === 'help') updateSettings({ hasSeenThreadingHelp: true });
+  }
+
+  function moveToLine(lineNumber) {
+    closeSheet();
+    steps.moveToLine(lineNumber);
   }
 
   return {

@@ -1,5 +1,7 @@
 import { parseInteger } from '../board/parseNumber';
 
+const MAX_NEARBY_LINE_COUNT = 100;
+
 /** Returns the 1-based numbers of the lines that run from `fromNail` to `toNail`, nearest to `referenceLine` first. */
 export function findLineNumbers(sequence, fromNail, toNail, referenceLine) {
   const lineNumbers = [];
@@ -20,6 +22,11 @@ export function searchByNails(sequence, { previousNail, lastNail, currentLine })
   if (lineNumbers.length > 0) return { status: 'found', lineNumbers };
   const isReversed = findLineNumbers(sequence, lastNail, previousNail, currentLine).length > 0;
   return { status: isReversed ? 'reversed' : 'notFound', lineNumbers };
+}
+
+/** Returns whether `lineNumber` is so far from `currentLine` that a misread nail is the likelier explanation. */
+export function isDistantLine(lineNumber, currentLine) {
+  return Math.abs(lineNumber - currentLine) > MAX_NEARBY_LINE_COUNT;
 }
 
 function parseIntegerInRange(text, min, max) {

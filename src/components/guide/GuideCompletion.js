@@ -14,7 +14,14 @@ import { StatRow } from '../StatRow';
 import { GuideNotice } from './GuideNotice';
 import { TipList } from './TipList';
 
-const MAX_BOARD_HEIGHT_FRACTION = 0.36;
+// The board takes the height that the rest of the screen leaves, but never less than this fraction.
+const MIN_BOARD_HEIGHT_FRACTION = 0.36;
+const RESERVED_HEIGHT = 580;
+
+function getBoardSize({ width, height }) {
+  const maxWidth = Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg;
+  return Math.min(maxWidth, Math.max(height - RESERVED_HEIGHT, height * MIN_BOARD_HEIGHT_FRACTION));
+}
 
 function getTieOffTips(lastNail) {
   return [
@@ -33,13 +40,9 @@ function getTieOffTips(lastNail) {
 
 export function GuideCompletion({ design, pattern, isProgressUnsaved, onMoveBack, onRestart }) {
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
+  const boardSize = getBoardSize(useWindowDimensions());
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const { sequence, lineCount, threadLengthM } = pattern;
-  const boardSize = Math.min(
-    Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg,
-    height * MAX_BOARD_HEIGHT_FRACTION,
-  );
   const stats = [
     { value: lineCount, label: 'lines' },
     { value: `${threadLengthM.toFixed(1)} m`, label: 'of thread' },
@@ -48,7 +51,7 @@ export function GuideCompletion({ design, pattern, isProgressUnsaved, onMoveBack
 
   const footer = (
     <View style={layout.row}>
-      <Button label="Last line" icon="arrow-undo" variant="dark" onPress={onMoveBack} style={layout.fill} />
+      <Button label="Step back" icon="arrow-undo" variant="dark" onPress={onMoveBack} style={layout.fill} />
       <Button
         label="Done"
         variant="accent"

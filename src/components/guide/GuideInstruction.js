@@ -1,11 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors } from '../../styles/theme';
+import { colors, maxFontScales, spacing } from '../../styles/theme';
 import { formatInstruction, formatSpokenInstruction, formatUpcomingNails } from '../../threading/instructions';
 import { AppText } from '../AppText';
 import { NailNumeral } from './NailNumeral';
 
+// The width of the longest instruction at the default text size. Wrapping would move the numeral between lines.
+const MAX_INSTRUCTION_WIDTH = 280;
+
 export function GuideInstruction({ instruction, onPress }) {
+  const fittedScale = (useWindowDimensions().width - 2 * spacing.lg) / MAX_INSTRUCTION_WIDTH;
   return (
     <View style={styles.instruction}>
       <AppText
@@ -14,7 +18,7 @@ export function GuideInstruction({ instruction, onPress }) {
         weight="medium"
         color={colors.onDark}
         isCentered
-        isCompact
+        maxFontSizeMultiplier={Math.min(Math.max(fittedScale, 1), maxFontScales.control)}
       >
         {formatInstruction(instruction)}
       </AppText>

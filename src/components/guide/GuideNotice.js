@@ -1,15 +1,24 @@
+import { StyleSheet } from 'react-native';
+
 import { Notice } from '../Notice';
 
-const VOICE_MESSAGES = {
-  unavailable: 'No voice on this phone. Add text-to-speech in its settings.',
-  failed: 'The voice stopped. Press Repeat to try again.',
+const NOTICES = {
+  unsaved: { tone: 'error', message: 'Your place isn’t saved yet. Carry on, we’ll keep trying.' },
+  unavailable: {
+    tone: 'warning',
+    icon: 'volume-mute-outline',
+    message: 'No voice on this phone. Add text-to-speech in its settings.',
+  },
+  failed: { tone: 'warning', icon: 'volume-mute-outline', message: 'The voice stopped. Press Repeat to try again.' },
 };
 
 /** Shows the most serious problem only, since the guide has no room for two. */
 export function GuideNotice({ isProgressUnsaved, voiceProblem }) {
-  if (isProgressUnsaved) {
-    return <Notice tone="error" message="Your place isn’t saved yet. Carry on, we’ll keep trying." />;
-  }
-  if (!voiceProblem) return null;
-  return <Notice tone="warning" icon="volume-mute-outline" message={VOICE_MESSAGES[voiceProblem]} />;
+  const problem = isProgressUnsaved ? 'unsaved' : voiceProblem;
+  return problem ? <Notice {...NOTICES[problem]} style={styles.notice} /> : null;
 }
+
+const styles = StyleSheet.create({
+  // The guide does not scroll: with the largest text on a small phone, the message loses its end before the nail does.
+  notice: { flexShrink: 1, alignItems: 'flex-start', overflow: 'hidden' },
+});

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../styles/theme';
 import { countThreadedLines } from '../../threading/steps';
 import { BoardPreview } from '../board/BoardPreview';
 import { FittedSquare } from '../FittedSquare';
@@ -26,5 +27,5 @@ export function GuidePreview({ design, pattern, progress }) {
 }
 
 const styles = StyleSheet.create({
-  space: { overflow: 'hidden' },
+  space: { marginVertical: spacing.xs, overflow: 'hidden' },
 });

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { HandsFreeBar } from './HandsFreeBar';
 import { ResumeBar } from './ResumeBar';
 
-/** The row above the toolbar. Its variants share one height, since a resized preview redraws every layer. */
+/** The row above the toolbar. Its variants share a minimum height, since a resized preview redraws every layer. */
 export function GuideStatus({ instruction, announcement, isHandsFree, onSearch }) {
   const { volumeKeysEnabled } = useSettings().settings;
 

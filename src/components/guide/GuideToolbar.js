@@ -6,13 +6,19 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-function ToolbarButton({ icon, label, isHighlighted = false, isDisabled = false, ...props }) {
+function ToolbarButton({ icon, label, isHighlighted = false, isDisabled = false, style, ...props }) {
   const color = isHighlighted ? colors.text : colors.onDark;
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      style={[layout.centered, styles.button, isHighlighted && styles.highlighted, isDisabled && styles.disabled]}
+      style={[
+        layout.centered,
+        styles.button,
+        isHighlighted && styles.highlighted,
+        isDisabled && styles.disabled,
+        style,
+      ]}
       {...props}
     >
       <Icon name={icon} color={color} />
@@ -47,6 +53,7 @@ export function GuideToolbar({ canMoveBack, isHandsFree, onMoveBack, onRepeat, o
         label={isHandsFree ? 'Pause' : 'Hands-free'}
         isHighlighted={isHandsFree}
         onPress={onToggleHandsFree}
+        style={styles.wideButton}
       />
     </View>
   );
@@ -61,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.darkSurface,
   },
+  wideButton: { flex: 1.25 },
   highlighted: { backgroundColor: colors.accent },
   disabled: { opacity: 0.4 },
 });

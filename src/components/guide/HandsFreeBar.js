@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useSettings } from '../../hooks/useSettings';
@@ -35,8 +35,8 @@ export function HandsFreeBar({ announcement }) {
 
   return (
     // Claims the touch, so that a press that misses a button or lands on a disabled one is not a step.
-    <View onStartShouldSetResponder={() => true} style={styles.bar}>
-      <Animated.View style={[styles.fill, fillStyle]} />
+    <Pressable accessible={false} tabIndex={-1} style={styles.bar}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fillStyle]} />
       <IntervalButton icon="remove" label="Less time for each line" seconds={seconds - 1} />
       <AppText
         variant="small"
@@ -50,7 +50,7 @@ export function HandsFreeBar({ announcement }) {
         Next line every {seconds} s
       </AppText>
       <IntervalButton icon="add" label="More time for each line" seconds={seconds + 1} />
-    </View>
+    </Pressable>
   );
 }
 
@@ -62,13 +62,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.darkSurface,
     overflow: 'hidden',
   },
-  fill: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: 3,
-    backgroundColor: colors.accent,
-    transformOrigin: 'left',
-  },
+  fill: { backgroundColor: colors.onAccentSurface, transformOrigin: 'left' },
 });

@@ -44,5 +44,5 @@ export function NailNumeral({ nail, onPress }) {
 const styles = StyleSheet.create({
   box: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   lineBox: { pointerEvents: 'none' },
-  numeral: { fontFamily: fonts.bold, color: colors.accent, userSelect: 'none' },
+  numeral: { fontFamily: fonts.bold, color: colors.accent },
 });

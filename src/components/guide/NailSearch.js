@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNailSearch } from '../../hooks/useNailSearch';
 import { colors, layout } from '../../styles/theme';
+import { isDistantLine } from '../../threading/lineSearch';
 import { AppText } from '../AppText';
 import { FormField } from '../FormField';
 import { Notice } from '../Notice';
@@ -35,6 +36,12 @@ export function NailSearch({ form, pattern, nailCount, currentLine, onMoveToLine
         />
       )}
       {selectedLine !== null && <Notice tone="success" message={describeThreadedLine(pattern, selectedLine)} />}
+      {selectedLine !== null && isDistantLine(selectedLine, currentLine) && (
+        <Notice
+          tone="warning"
+          message={`That is a long way from line ${currentLine}, where the guide is now. Check both nails first.`}
+        />
+      )}
       {search.status === 'reversed' && (
         <Notice
           tone="warning"
