@@ -33,7 +33,7 @@ const paths = splitLineRange({ start: 0, end: lineCount }, LINES_PER_PATH).map(
 );
 const nails = nailPositions.map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="1.5"/>`);
 const svg = `<svg width="${OUTPUT_SIZE_PX}" height="${OUTPUT_SIZE_PX}" viewBox="0 0 ${BOARD.boardSizeMm} ${BOARD.boardSizeMm}">
-  <g stroke="${colors.darkBoard}" stroke-width="${getPreviewStrokeWidthMm(BOARD)}">${paths.join('')}</g>
+  <g stroke="${colors.darkBoard}" stroke-width="${getPreviewStrokeWidthMm(BOARD, lineCount)}">${paths.join('')}</g>
   <g fill="${colors.nail}">${nails.join('')}</g>
 </svg>`;
 

@@ -1,6 +1,10 @@
+// The app ignores a press that follows a press on another control within 300 ms.
+const PRESS_INTERVAL_MS = 320;
+
 /** Presses the control whose accessibility label or text is `name`, a string or a RegExp. */
 export async function pressControl(page, name, role = 'button') {
   await page.getByRole(role, { name, exact: true }).click();
+  await page.waitForTimeout(PRESS_INTERVAL_MS);
 }
 
 export async function typeText(page, label, text) {

@@ -7,7 +7,7 @@ import { chromium } from 'playwright-core';
 import sirv from 'sirv';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser'];
-const PREVIEW_DIRECTORY = process.env.PREVIEW_DIRECTORY ?? 'dev/dist';
+export const PREVIEW_DIRECTORY = process.env.PREVIEW_DIRECTORY ?? 'dev/dist';
 const ACTION_TIMEOUT_MS = 60000;
 
 export const DEVICES = {
@@ -42,11 +42,14 @@ function installServiceHook({ seed, prepareSource }) {
 }
 
 /** Serves the built browser preview on localhost and starts Chromium. */
-export async function startPreview() {
+export async function startPreview({ browserArguments = [] } = {}) {
   const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${server.address().port}/`;
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', ...browserArguments],
+  });
 
   return {
     url,

@@ -4,12 +4,19 @@ export const LINES_PER_PATH = 25;
 /** The 6000 lines of the largest pattern fill 10 layers. */
 export const LINES_PER_LAYER = 600;
 
-// SVG blends in sRGB while the eye averages thread and board in linear light; these factors compensate.
-const STROKE_WIDTH_FACTORS = { black: 0.65, white: 1.9 };
+// SVG blends in sRGB while the eye averages thread and board in linear light, so a stroke's width is a factor of the
+// thread's. The factors are fitted to the board model. Sparse white thread shows the most, hence its power law.
+const BLACK_WIDTH_FACTOR = 0.68;
+const WHITE_WIDTH_FACTOR = 1.42;
+const WHITE_DENSITY_EXPONENT = -0.34;
+const TYPICAL_WHITE_DENSITY = 0.45;
 
-/** Returns the stroke width at which a preview is as dark as the threaded board. */
-export function getPreviewStrokeWidthMm({ threadMm, threadColour }) {
-  return threadMm * STROKE_WIDTH_FACTORS[threadColour];
+/** Returns the stroke width at which a preview is as dark as the board. `lineCount` is null until it is known. */
+export function getPreviewStrokeWidthMm({ threadMm, threadColour, boardSizeMm }, lineCount) {
+  if (threadColour === 'black') return threadMm * BLACK_WIDTH_FACTOR;
+  // Roughly the thread's area over the board's, overlaps included.
+  const density = lineCount ? (lineCount * threadMm) / boardSizeMm : TYPICAL_WHITE_DENSITY;
+  return threadMm * WHITE_WIDTH_FACTOR * density ** WHITE_DENSITY_EXPONENT;
 }
 
 /** Splits the lines from `start` up to `end` (0-based, exclusive) into `{ start, end }` ranges of `rangeSize`. */

@@ -11,6 +11,7 @@ const VARIANTS = {
   accent: { backgroundColor: colors.accent, labelColor: colors.text },
   dark: { backgroundColor: colors.darkSurface, labelColor: colors.onDark },
   danger: { backgroundColor: colors.error, labelColor: colors.onPrimary },
+  secondaryDanger: { backgroundColor: colors.surface, borderColor: colors.borderStrong, labelColor: colors.error },
   text: { labelColor: colors.text },
   textOnDark: { labelColor: colors.onDark },
   textDanger: { labelColor: colors.error },
@@ -25,7 +26,7 @@ export function Button({ label, icon, variant = 'primary', isDisabled = false, i
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isFilled && styles.filled, isDisabled && !isFilled && styles.dimmed, surfaceStyle, style]}
     >
       {isBusy ? <ActivityIndicator color={labelColor} aria-hidden /> : icon && <Icon name={icon} color={labelColor} />}

@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 export function IconButton({ icon, label, color = colors.onPrimary, onPress, style, ...props }) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[layout.centered, styles.button, style]} {...props}>
+    <Touchable aria-label={label} onPress={onPress} style={[layout.centered, styles.button, style]} {...props}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );

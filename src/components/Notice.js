@@ -34,7 +34,7 @@ export function Notice({ tone = 'info', icon, title, message, action, style }) {
           {message}
         </AppText>
         {action && (
-          <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
             <AppText variant="small" weight="bold" color={color} style={styles.actionLabel}>
               {action.label}
             </AppText>

@@ -4,15 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../styles/theme';
 import { AppText } from './AppText';
 
-/** A slider under its label and value. `sliderProps` go to @react-native-community/slider. */
-export function SliderRow({ label, valueText, accessibilityLabel = label, style, ...sliderProps }) {
+/** A slider under its label and value; `isProminent` emphasises the label instead of the value.
+ *  `sliderProps` go to @react-native-community/slider. */
+export function SliderRow({
+  label,
+  valueText,
+  isProminent = false,
+  accessibilityLabel = label,
+  style,
+  ...sliderProps
+}) {
   return (
     <View style={style}>
       <View style={layout.row} aria-hidden>
-        <AppText weight="medium" style={layout.fill}>
+        <AppText
+          variant={isProminent ? 'heading' : 'body'}
+          weight={isProminent ? 'bold' : 'medium'}
+          style={layout.fill}
+        >
           {label}
         </AppText>
-        <AppText weight="bold" style={styles.value}>
+        <AppText
+          weight={isProminent ? 'regular' : 'bold'}
+          color={isProminent ? colors.textMuted : colors.text}
+          style={styles.value}
+        >
           {valueText}
         </AppText>
       </View>

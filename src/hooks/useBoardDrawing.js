@@ -8,8 +8,9 @@ import { boardColors } from '../styles/theme';
 const MARGIN_FRACTION = 0.025;
 const NAIL_DIAMETER_FRACTION = 0.006;
 
-/** Returns what every SVG layer of `board` needs, in mm. Its identity changes only with the board's values. */
-export function useBoardDrawing({ shape, boardSizeMm, nailCount, threadMm, threadColour }) {
+/** Returns what every SVG layer of a design needs, in mm. Its identity changes only with the board's values. */
+export function useBoardDrawing({ shape, boardSizeMm, nailCount, threadMm, threadColour, patternSummary }) {
+  const lineCount = patternSummary?.lineCount ?? null;
   return useMemo(() => {
     const board = { shape, boardSizeMm, nailCount, threadMm, threadColour };
     const nailPositions = getNailPositions(board);
@@ -20,10 +21,10 @@ export function useBoardDrawing({ shape, boardSizeMm, nailCount, threadMm, threa
       nailPoints: formatNailPoints(nailPositions),
       nailDiameterMm: Math.min(boardSizeMm * NAIL_DIAMETER_FRACTION, getNailGapMm(board) * 0.6),
       strokeColor: boardColors[threadColour].thread,
-      strokeWidthMm: getPreviewStrokeWidthMm(board),
+      strokeWidthMm: getPreviewStrokeWidthMm(board, lineCount),
       originMm: -marginMm,
       extentMm,
       viewBox: `${-marginMm} ${-marginMm} ${extentMm} ${extentMm}`,
     };
-  }, [shape, boardSizeMm, nailCount, threadMm, threadColour]);
+  }, [shape, boardSizeMm, nailCount, threadMm, threadColour, lineCount]);
 }

@@ -17,7 +17,7 @@ import { useDesignMenu } from '../hooks/useDesignMenu';
 function explainMissingPattern(entry) {
   switch (getDesignState(entry)) {
     case 'draft':
-      return { title: 'Not generated yet', text: 'Your photo and board settings are saved as a draft.' };
+      return { title: 'Not generated yet', text: 'This design is saved as a draft.' };
     case 'failed':
       return {
         title: 'Generation failed',

@@ -60,7 +60,7 @@ export function DesignsScreen({ navigation }) {
       <Screen header={header} footer={<Button label="Try again" onPress={list.loadDesigns} />}>
         <Message
           icon="file-tray-outline"
-          title="Your designs couldn’t be read"
+          title="Designs couldn’t be read"
           text="Your phone’s storage didn’t answer. Nothing has been changed or deleted."
           style={layout.fill}
         />

@@ -38,7 +38,7 @@ export function GeneratingScreen({ navigation, route }) {
       <MissingPattern
         design={design}
         title={isFailed ? 'Generation failed' : 'Cancelled'}
-        text={errorMessage ?? 'Your photo and board settings are saved as a draft.'}
+        text={errorMessage ?? 'This design is saved as a draft.'}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatBoardForm, getCopyName, parseBoardForm } from '../../src/board/boardForm';
 import { DEFAULT_BOARD, isPatternStale } from '../../src/board/boardSettings';

@@ -139,7 +139,7 @@ describe('unreadable data', () => {
 
     await renderApp(services);
 
-    expect(screen.getByText('Your designs couldn’t be read')).toBeOnTheScreen();
+    expect(screen.getByText('Designs couldn’t be read')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { jumpToLine, stepBack, stepForward } from '../../src/threading/steps';
 import { createTestPattern, seedDesign } from '../support/seedDesign';

@@ -21,6 +21,7 @@ export function ReplayControls({ replay, lineCount }) {
       <SliderRow
         label={`Line ${replay.currentLine}`}
         valueText={`of ${lineCount}`}
+        isProminent
         accessibilityLabel="Line"
         value={replay.currentLine}
         minimumValue={0}

@@ -7,7 +7,7 @@ import { boardColors } from '../../styles/theme';
 import { BoardSurface } from './BoardSurface';
 import { PatternPicture } from './PatternPicture';
 
-const MAX_SCALE = 6;
+const MAX_SCALE = 4;
 const MIN_MAGNIFIED_SCALE = 1.2;
 
 /** The visible part of the board, drawn at the screen's resolution and scaled down into the zoomed view. */

@@ -6,7 +6,7 @@ function describeLoss({ design, progress }) {
   const reachedText = completed
     ? `You have threaded all ${lineCount} lines`
     : `You have reached line ${currentLine} of ${lineCount}`;
-  return `${reachedText}. A new pattern won’t match them, so your progress goes back to 0.`;
+  return `${reachedText}. A new pattern won’t match your board, so your progress goes back to 0.`;
 }
 
 /** The dialog for the question that useBoardSubmit is asking, if any. */
@@ -31,7 +31,7 @@ export function BoardQuestion({ entry, submit }) {
   const actions = hasProgress
     ? [
         { label: 'Keep this one and make a copy', onPress: generateCopy },
-        { label: 'Regenerate and reset progress', variant: 'danger', onPress: regenerate },
+        { label: 'Regenerate and reset progress', variant: 'secondaryDanger', onPress: regenerate },
       ]
     : [{ label: 'Regenerate', onPress: regenerate }];
   return (

@@ -82,6 +82,13 @@ const styles = StyleSheet.create({
   content: { padding: spacing.md },
   details: { gap: spacing.xs, paddingLeft: spacing.xs },
   name: { marginRight: sizes.touchTarget - spacing.md },
-  retry: { minHeight: sizes.touchTarget, marginHorizontal: spacing.md, marginBottom: spacing.md },
+  retry: {
+    minHeight: sizes.touchTarget,
+    alignSelf: 'flex-start',
+    paddingHorizontal: spacing.lg,
+    marginLeft: THUMBNAIL_SIZE + spacing.md + spacing.lg,
+    marginTop: -spacing.md,
+    marginBottom: spacing.md,
+  },
   menuButton: { position: 'absolute', top: 0, right: 0 },
 });

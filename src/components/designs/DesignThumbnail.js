@@ -14,16 +14,15 @@ function PatternImage({ design, size }) {
 }
 
 /** The stored picture of the pattern, or the cropped photo while there is none. */
-export function DesignThumbnail({ design, size, hasShadow = false }) {
+export function DesignThumbnail({ design, size }) {
   const pictureSize = Math.round(size * PICTURE_FRACTION);
-  const { sourceImagePath, sourceImageSize, crop, shape } = design;
   return (
     <View aria-hidden>
-      <BoardSurface board={design} size={size} hasShadow={hasShadow}>
+      <BoardSurface board={design} size={size} hasShadow={false}>
         {design.status === 'ready' ? (
           <PatternImage design={design} size={pictureSize} />
         ) : (
-          <CroppedPhoto {...{ sourceImagePath, sourceImageSize, crop, shape }} size={pictureSize} />
+          <CroppedPhoto {...design} size={pictureSize} />
         )}
       </BoardSurface>
     </View>

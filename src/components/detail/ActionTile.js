@@ -7,7 +7,7 @@ import { Touchable } from '../Touchable';
 
 export function ActionTile({ icon, label, onPress }) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[layout.card, layout.fill, styles.tile]}>
+    <Touchable aria-label={label} onPress={onPress} style={[layout.card, layout.fill, styles.tile]}>
       <Icon name={icon} color={colors.primary} />
       <AppText variant="small" weight="medium" isCentered isCompact>
         {label}

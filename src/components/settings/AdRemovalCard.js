@@ -26,6 +26,13 @@ const STATUS_NOTICES = {
   unavailable: { tone: 'info', message: 'Purchases aren’t available in this version.' },
 };
 
+function getTagline(adsRemoved, product) {
+  if (adsRemoved) return 'Thank you for supporting Threadlight.';
+  return product.status === 'unavailable'
+    ? 'Any photo, any size, unlimited designs.'
+    : 'One payment removes the ads for good.';
+}
+
 function getPurchaseLabel({ status, price }) {
   if (status === 'loading') return 'Getting the price';
   return status === 'available' ? `Remove ads · ${price}` : 'Remove ads';
@@ -44,7 +51,7 @@ export function AdRemovalCard() {
         {adsRemoved ? 'Ads removed' : 'Everything is free'}
       </AppText>
       <AppText variant="small" color={colors.onDarkMuted} style={styles.text}>
-        {adsRemoved ? 'Thank you for supporting Threadlight.' : 'One payment removes the ads for good.'}
+        {getTagline(adsRemoved, product)}
       </AppText>
       {notice && <Notice {...notice} action={notice.canRetry && retryAction} />}
       {!adsRemoved && product.status !== 'unavailable' && (
