@@ -1,11 +1,8 @@
-import { getBoxCentre, getBoxSize, movePoint } from './boxes';
+import { getBoxCentre, getBoxSize } from './boxes';
 import { getDistanceFromEdge } from './freeSpace';
-import { createCentredText, createDot, createLines, createText, GREY } from './shapes';
+import { createCentredText, createDot, createLines, GREY } from './shapes';
 
 const SHEET_LABEL = { sizeMm: 3.6, isBold: true };
-const FIRST_NAIL_LABEL = { sizeMm: 2.6 };
-const FIRST_NAIL_LABEL_DIRECTION = { x: 0.28, y: 0.96 };
-const FIRST_NAIL_LABEL_OFFSET_MM = 4;
 const NAIL_RADIUS_MM = 0.22;
 const FIRST_NAIL_RADIUS_MM = 1;
 
@@ -49,18 +46,12 @@ export function drawAssemblyMap(layout, area) {
     x: areaCentre.x + (x - gridCentre.x) * scale,
     y: areaCentre.y + (y - gridCentre.y) * scale,
   });
-  const firstNail = toPagePoint(layout.nails[0].position);
 
   return [
     ...layout.sheets.flatMap((sheet) => [
       ...createLines(getClosedCorners(sheet.visibleBox).map(toPagePoint), { grey: GREY }),
       createCentredText(sheet.label, toPagePoint(findMapLabelPoint(layout.board, sheet)), SHEET_LABEL),
     ]),
-    createText(
-      'Nail 0',
-      movePoint(firstNail, FIRST_NAIL_LABEL_DIRECTION, FIRST_NAIL_LABEL_OFFSET_MM),
-      FIRST_NAIL_LABEL,
-    ),
     ...layout.nails.map(({ number, position }) =>
       createDot(toPagePoint(position), number === 0 ? FIRST_NAIL_RADIUS_MM : NAIL_RADIUS_MM),
     ),

@@ -14,6 +14,7 @@ const TITLE_SIZE_MM = 8;
 const HEADING = { sizeMm: 3.8, isBold: true };
 const BODY = { sizeMm: 3.3 };
 const BOLD_BODY = { ...BODY, isBold: true };
+const CAPTION = { sizeMm: 2.9, anchor: 'middle' };
 const LINE_HEIGHT_MM = 5.2;
 
 // Distances from the top of the content area.
@@ -21,7 +22,8 @@ const TITLE_BASELINE_MM = 7;
 const SUBTITLE_BASELINE_MM = 14;
 const RULE_MM = 18;
 const FACTS_BASELINE_MM = 26;
-const MAP_TOP_MM = 47;
+const MAP_CAPTION_BASELINE_MM = 45.5;
+const MAP_TOP_MM = 48;
 
 // Distances from the bottom of the content area.
 const MAP_BOTTOM_MM = 101;
@@ -103,11 +105,13 @@ export function drawOverview(layout, design) {
   const pageBox = createBox(0, 0, width, height);
   const area = expandBox(pageBox, -CONTENT_MARGIN_MM);
   const mapArea = { ...area, top: area.top + MAP_TOP_MM, bottom: area.bottom - MAP_BOTTOM_MM };
+  const captionPosition = { x: width / 2, y: area.top + MAP_CAPTION_BASELINE_MM };
   return {
     pageBox,
     shapes: [
       ...drawHeader(layout, area),
       ...drawFacts(design, area),
+      createText('The sheets seen from the front. The large dot is nail 0.', captionPosition, CAPTION),
       ...drawAssemblyMap(layout, mapArea),
       ...drawSteps(layout, area),
       ...drawChecks(design, area),
