@@ -1,5 +1,6 @@
 'worklet';
 
+import { getNailPositions } from '../board/nailGeometry';
 import { IMAGE_SIZE } from './luminance';
 
 /** Side, in cells, of the grid that the generator works on. A cell is 2 × 2 pixels of the image. */
@@ -7,6 +8,12 @@ export const GRID_SIZE = IMAGE_SIZE / 2;
 
 /** Darkness is a byte: 0 for bare board, and this for the thread's own colour. */
 export const MAX_DARKNESS = 255;
+
+/** Returns `{ x, y }` per nail, in cells. */
+export function getNailCells(board) {
+  const scale = GRID_SIZE / board.boardSizeMm;
+  return getNailPositions(board).map(({ x, y }) => ({ x: x * scale, y: y * scale }));
+}
 
 /** Returns the darkness of each cell. For white thread that is the photo's brightness. */
 export function getDarkness(luminance, threadColour) {

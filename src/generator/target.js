@@ -8,12 +8,13 @@ const MAX_BLANK_DARKNESS = 0.04;
 const MIN_SUBJECT_DARKNESS = 0.15;
 const MAX_CONTRAST_GAIN = 4;
 const SMOOTHING_RADIUS = 1;
-const UNSHARP_RADIUS = 7;
+const UNSHARP_RADIUS = 6;
 const SHADOW_EXPONENT = 5;
 // Standard deviation of the weight around the centre, as a fraction of the board's radius.
 const CENTRE_SIGMA = 0.45;
-const EDGE_WEIGHT = 0.02;
-const MAX_BUDGET_RATIO = 1.3;
+const EDGE_WEIGHT = 0.05;
+const FEATURE_WEIGHT = 0.5;
+const MAX_BUDGET_RATIO = 1.4;
 
 /** A photo is blank when it is within sensor noise of the bare board and has no small subject either. */
 function isBlank(histogram) {
@@ -59,8 +60,7 @@ function getWeightedMean(values, weights) {
 }
 
 /** Returns the darkness that thread should supply: the tone curve plus an unsharp mask. */
-function getTargetDarkness(tones, { minDarkness, midtoneGain, shadowGain, detailGain, detailDamping }) {
-  const localMeans = blurGrid(blurGrid(tones, UNSHARP_RADIUS), UNSHARP_RADIUS);
+function getTargetDarkness(tones, localMeans, { minDarkness, midtoneGain, shadowGain, detailGain, detailDamping }) {
   return tones.map((tone, index) => {
     const detail = tone - localMeans[index];
     const dampedDetail = detail / (1 + detailDamping * (detail < 0 ? -detail : detail));
@@ -68,30 +68,41 @@ function getTargetDarkness(tones, { minDarkness, midtoneGain, shadowGain, detail
   });
 }
 
-/** Scales a target down that `maxLines` lines cannot supply, so that they are not all spent on its darkest part. */
-function fitToBudget(darkness, centreWeights, settings) {
-  const scale = (MAX_BUDGET_RATIO * getDarknessBudget(settings)) / getWeightedMean(darkness, centreWeights);
-  return scale < 1 ? darkness.map((value) => value * scale) : darkness;
+/** Returns the factor that brings the target near the budget, so that thread is not all spent on its darkest part. */
+function getBudgetScale(darkness, centreWeights, settings) {
+  return Math.min(1, (MAX_BUDGET_RATIO * getDarknessBudget(settings)) / getWeightedMean(darkness, centreWeights));
 }
 
-/** Returns how much an error in each cell counts. The mean is 1, so a weighted score is still a darkness. */
-function getWeights(tones, centreWeights, { shadowWeight }) {
-  const weights = centreWeights.map((weight, index) => weight * (1 - (1 - shadowWeight) * tones[index]));
-  const meanWeight = weights.reduce((sum, weight) => sum + weight, 0) / weights.length;
-  return weights.map((weight) => weight / meanWeight);
+/** Returns how much an error in each cell counts, relative to the other cells. */
+function getWeights(tones, localMeans, centreWeights, { shadowWeight }) {
+  return centreWeights.map((weight, index) => {
+    // A small dark feature on a light ground, such as an eye, is no shadow: it keeps part of its ground's weight.
+    const featureContrast = tones[index] > localMeans[index] ? tones[index] - localMeans[index] : 0;
+    return weight * (1 - (1 - shadowWeight) * (tones[index] - FEATURE_WEIGHT * featureContrast));
+  });
 }
 
 /** Returns `{ darkness, weights }` per grid cell, or null for a blank photo. Every weight is positive. */
 export function createTarget(luminance, settings) {
-  const photoDarkness = getDarkness(luminance, settings.threadColour);
+  // Smoothing removes sensor noise, and detail that the sparse samples of a line would hit or miss by chance.
+  const photoDarkness = new Uint8ClampedArray(
+    blurGrid(getDarkness(luminance, settings.threadColour), SMOOTHING_RADIUS),
+  );
   const histogram = getHistogram(photoDarkness, settings.shape);
   if (isBlank(histogram)) return null;
 
   const tuning = getTuning(settings);
-  const tones = blurGrid(stretchContrast(photoDarkness, histogram), SMOOTHING_RADIUS);
+  const tones = stretchContrast(photoDarkness, histogram);
+  const localMeans = blurGrid(blurGrid(tones, UNSHARP_RADIUS), UNSHARP_RADIUS);
   const centreWeights = getCentreWeights(settings.shape);
+  const darkness = getTargetDarkness(tones, localMeans, tuning);
+  const weights = getWeights(tones, localMeans, centreWeights, tuning);
+
+  // The weights undo both their own mean and the scale, so the early stop's threshold means the same on every board.
+  const scale = getBudgetScale(darkness, centreWeights, settings);
+  const meanWeight = weights.reduce((sum, weight) => sum + weight, 0) / weights.length;
   return {
-    darkness: fitToBudget(getTargetDarkness(tones, tuning), centreWeights, settings),
-    weights: getWeights(tones, centreWeights, tuning),
+    darkness: darkness.map((value) => value * scale),
+    weights: weights.map((weight) => weight / (meanWeight * scale)),
   };
 }
