@@ -14,7 +14,7 @@ const SHADOW_EXPONENT = 5;
 const CENTRE_SIGMA = 0.45;
 const EDGE_WEIGHT = 0.05;
 const FEATURE_WEIGHT = 0.5;
-const MAX_BUDGET_RATIO = 1.4;
+const MAX_BUDGET_RATIO = 1.6;
 
 /** A photo is blank when it is within sensor noise of the bare board and has no small subject either. */
 function isBlank(histogram) {

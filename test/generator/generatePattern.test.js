@@ -48,6 +48,14 @@ describe('a portrait', () => {
     expect(getLineCount(1)).toBeLessThan(0.7 * getLineCount(0.5));
   });
 
+  it('uses every line of a thread too thin to darken the board', () => {
+    expect(generate(PORTRAIT, { boardSizeMm: 1200, nailCount: 200, threadMm: 0.1 }).lineCount).toBe(500);
+  });
+
+  it('leaves over half of the 1470 lines between 60 nails unused', () => {
+    expect(generate(PORTRAIT, { nailCount: 60, maxLines: 3000 }).lineCount).toBeLessThan(735);
+  });
+
   it('gives the same sequence each time', () => {
     expect(generate(PORTRAIT)).toEqual(generate(PORTRAIT));
   });

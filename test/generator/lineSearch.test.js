@@ -28,7 +28,7 @@ function walkExhaustively(residual, { nailCount, shape }, lineCount) {
 it.each([
   ['a portrait in thick thread', PORTRAIT, { maxLines: 3000 }],
   ['a portrait in fine thread', PORTRAIT, { boardSizeMm: 600, nailCount: 240, threadMm: 0.15, maxLines: 2000 }],
-  ['a portrait in white thread', PORTRAIT, { threadColour: 'white' }],
+  ['a portrait in white thread', PORTRAIT, { threadColour: 'white', threadMm: 0.2 }],
   ['a portrait on the largest square', PORTRAIT, { shape: 'square', boardSizeMm: 1200, maxLines: 1500 }],
   ['flat grey, where symmetric lines tie', FLAT_GREY, { shape: 'square' }],
 ])('picks the same lines as scoring every candidate for %s', (_, luminance, overrides) => {
