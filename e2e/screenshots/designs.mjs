@@ -63,7 +63,7 @@ export const SCENARIOS = [
     designs: [
       {
         pattern: {
-          sequence: [0, 999],
+          sequence: [999, 0],
           lineCount: 1,
           stopReason: 'maxLines',
           threadLengthM: 1,

@@ -34,7 +34,7 @@ export const SCENARIOS = [
       await capture('close-up');
       const box = await page.getByRole('img', { name: 'Sheet A2' }).boundingBox();
       await page.mouse.dblclick(box.x + box.width / 2, box.y + box.height / 6, { delay: 40 });
-      await page.getByTestId('sharp-region').waitFor();
+      await page.getByTestId('magnified-region').waitFor();
       await capture('close-up-zoomed');
     },
   },

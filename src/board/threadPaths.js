@@ -5,18 +5,21 @@ export const LINES_PER_PATH = 25;
 export const LINES_PER_LAYER = 600;
 
 // SVG blends in sRGB while the eye averages thread and board in linear light, so a stroke's width is a factor of the
-// thread's. The factors are fitted to the board model. Sparse white thread shows the most, hence its power law.
+// thread's. The factors are fitted to the board model. White thread needs more width the sparser it is, and the
+// thinner, since a rasteriser loses part of a stroke that is narrower than a pixel.
 const BLACK_WIDTH_FACTOR = 0.68;
-const WHITE_WIDTH_FACTOR = 1.42;
-const WHITE_DENSITY_EXPONENT = -0.34;
+const WHITE_WIDTH_FACTOR = 0.84;
+const WHITE_DENSITY_EXPONENT = -0.22;
+const WHITE_THICKNESS_EXPONENT = -0.08;
 const TYPICAL_WHITE_DENSITY = 0.45;
 
 /** Returns the stroke width at which a preview is as dark as the board. `lineCount` is null until it is known. */
 export function getPreviewStrokeWidthMm({ threadMm, threadColour, boardSizeMm }, lineCount) {
   if (threadColour === 'black') return threadMm * BLACK_WIDTH_FACTOR;
+  const thickness = threadMm / boardSizeMm;
   // Roughly the thread's area over the board's, overlaps included.
-  const density = lineCount ? (lineCount * threadMm) / boardSizeMm : TYPICAL_WHITE_DENSITY;
-  return threadMm * WHITE_WIDTH_FACTOR * density ** WHITE_DENSITY_EXPONENT;
+  const density = lineCount ? lineCount * thickness : TYPICAL_WHITE_DENSITY;
+  return threadMm * WHITE_WIDTH_FACTOR * density ** WHITE_DENSITY_EXPONENT * thickness ** WHITE_THICKNESS_EXPONENT;
 }
 
 /** Splits the lines from `start` up to `end` (0-based, exclusive) into `{ start, end }` ranges of `rangeSize`. */

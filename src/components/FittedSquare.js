@@ -1,25 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FittedArea } from './FittedArea';
 
-import { layout } from '../styles/theme';
-
-/** Takes the free space of a column and centres `children(size)` in it, `size` being the largest square that fits. */
-export function FittedSquare({ minSize = 0, style, children }) {
-  const [size, setSize] = useState(minSize);
-
-  function handleLayout({ nativeEvent }) {
-    const fittedSize = Math.floor(Math.min(nativeEvent.layout.width, nativeEvent.layout.height));
-    // A hidden screen measures 0; keeping the size avoids a redraw when it returns.
-    if (fittedSize > 0) setSize(fittedSize);
-  }
-
+/** A FittedArea for `children(size)`, where `size` is the side of the largest square that fits. */
+export function FittedSquare({ minSize, style, children }) {
   return (
-    <View onLayout={handleLayout} style={[styles.space, { minHeight: minSize }, style]}>
-      <View style={[StyleSheet.absoluteFill, layout.centered]}>{children(size)}</View>
-    </View>
+    <FittedArea minHeight={minSize} style={style}>
+      {({ width, height }) => children(Math.floor(Math.min(width, height)))}
+    </FittedArea>
   );
 }
-
-const styles = StyleSheet.create({
-  space: { flexGrow: 1, alignSelf: 'stretch' },
-});

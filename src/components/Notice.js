@@ -14,7 +14,7 @@ const TONES = {
 };
 
 /** An inline message. `action` is `{ label, onPress }`. A screen reader announces every tone except 'info'. */
-export function Notice({ tone = 'info', icon, title, message, action, style }) {
+export function Notice({ tone = 'info', icon, title, message, action, isCompact, style }) {
   const { backgroundColor, color, icon: defaultIcon } = TONES[tone];
 
   useEffect(() => {
@@ -30,7 +30,7 @@ export function Notice({ tone = 'info', icon, title, message, action, style }) {
             {title}
           </AppText>
         )}
-        <AppText variant="small" color={color}>
+        <AppText variant="small" color={color} isCompact={isCompact}>
           {message}
         </AppText>
         {action && (

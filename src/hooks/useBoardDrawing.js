@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { getNailGapMm, getNailPositions } from '../board/nailGeometry';
 import { formatNailPoints, getPreviewStrokeWidthMm } from '../board/threadPaths';
 import { boardColors } from '../styles/theme';
+import { createBox } from '../template/boxes';
 
 // A margin outside the board's edge, so that a marker on a nail is not clipped.
 const MARGIN_FRACTION = 0.025;
@@ -22,7 +23,7 @@ export function useBoardDrawing({ shape, boardSizeMm, nailCount, threadMm, threa
       nailDiameterMm: Math.min(boardSizeMm * NAIL_DIAMETER_FRACTION, getNailGapMm(board) * 0.6),
       strokeColor: boardColors[threadColour].thread,
       strokeWidthMm: getPreviewStrokeWidthMm(board, lineCount),
-      originMm: -marginMm,
+      box: createBox(-marginMm, -marginMm, extentMm, extentMm),
       extentMm,
       viewBox: `${-marginMm} ${-marginMm} ${extentMm} ${extentMm}`,
     };

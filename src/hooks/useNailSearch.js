@@ -1,15 +1,13 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { parseNail, searchByNails } from '../threading/lineSearch';
 
-/** Searches `sequence` for the fields `previousNail` and `lastNail` of `form`. `selectedLine` is a match, or null. */
-export function useNailSearch({ form, sequence, nailCount, currentLine }) {
+/** Searches `sequence` for the fields `previousNail` and `lastNail` of `form`. `lineNumber` is the match, or null. */
+export function useNailSearch({ form, sequence, nailCount }) {
   const [previousText, lastText] = useWatch({ control: form.control, name: ['previousNail', 'lastNail'] });
-  const [chosenLine, setChosenLine] = useState(null);
   const previousNail = parseNail(previousText, nailCount);
   const lastNail = parseNail(lastText, nailCount);
-  const { status, lineNumbers } = searchByNails(sequence, { previousNail, lastNail, currentLine });
+  const { status, lineNumber } = searchByNails(sequence, { previousNail, lastNail });
 
   function swapNails() {
     form.setValue('previousNail', lastText);
@@ -21,9 +19,7 @@ export function useNailSearch({ form, sequence, nailCount, currentLine }) {
     previousNail,
     lastNail,
     status,
-    lineNumbers,
-    selectedLine: lineNumbers.includes(chosenLine) ? chosenLine : (lineNumbers[0] ?? null),
-    selectLine: setChosenLine,
+    lineNumber,
     swapNails,
   };
 }

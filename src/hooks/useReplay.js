@@ -27,7 +27,8 @@ export function useReplay(lineCount) {
   const isAnimating = !isPaused && !isScrubbing && !hasEnded;
 
   useAnimatedReaction(
-    () => Math.floor(position.get()),
+    // An animation's first frame can predate its start time, which gives a value just below its start.
+    () => Math.max(0, Math.floor(position.get())),
     (line, previousLine) => {
       if (line !== previousLine) scheduleOnRN(setCurrentLine, line);
     },

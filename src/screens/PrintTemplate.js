@@ -5,7 +5,7 @@ import { AppText } from '../components/AppText';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { CalibrationNote } from '../components/template/CalibrationNote';
-import { FittedArea } from '../components/template/FittedArea';
+import { FittedArea } from '../components/FittedArea';
 import { SheetCloseUp } from '../components/template/SheetCloseUp';
 import { TemplateActions } from '../components/template/TemplateActions';
 import { TileMap } from '../components/template/TileMap';

@@ -1,17 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { AppText } from '../components/AppText';
-import { ZoomableBoard } from '../components/board/ZoomableBoard';
+import { CORNER_FRACTIONS } from '../components/board/BoardSurface';
+import { PatternPicture } from '../components/board/PatternPicture';
+import { FittedArea } from '../components/FittedArea';
 import { Screen } from '../components/Screen';
+import { ZoomableDrawing } from '../components/ZoomableDrawing';
+import { useBoardDrawing } from '../hooks/useBoardDrawing';
 import { useDesign } from '../hooks/useDesign';
-import { colors, spacing } from '../styles/theme';
+import { boardColors, colors, spacing } from '../styles/theme';
 
-const MAX_HEIGHT_FRACTION = 0.7;
+const MIN_PICTURE_HEIGHT = 120;
 
 export function ZoomScreen({ route }) {
   const { design, pattern } = useDesign(route.params.designId);
-  const { width, height } = useWindowDimensions();
-  const size = Math.floor(Math.min(width - spacing.lg, height * MAX_HEIGHT_FRACTION));
+  const drawing = useBoardDrawing(design);
   const hint = (
     <AppText variant="small" color={colors.onDarkMuted} isCentered>
       Pinch or double-tap to zoom
@@ -19,13 +20,20 @@ export function ZoomScreen({ route }) {
   );
   return (
     <Screen title={design.name} footer={hint} isDark isFixed>
-      <View style={styles.viewport}>
-        <ZoomableBoard board={design} sequence={pattern.sequence} size={size} />
-      </View>
+      <FittedArea minHeight={MIN_PICTURE_HEIGHT} style={{ margin: spacing.sm }}>
+        {(space) => (
+          <ZoomableDrawing
+            label="Pattern"
+            box={drawing.box}
+            space={space}
+            backgroundColor={boardColors[design.threadColour].board}
+            cornerFraction={CORNER_FRACTIONS[design.shape]}
+            renderPicture={(viewBox) => (
+              <PatternPicture drawing={drawing} sequence={pattern.sequence} viewBox={viewBox} />
+            )}
+          />
+        )}
+      </FittedArea>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
-});

@@ -14,6 +14,8 @@ const SLIDER_SYNC_DELAY_MS = Platform.select({ ios: 300, default: 0 });
 const MAX_PRESS_DELTA = 0.16;
 // Android changes the volume on key down, on each repeat and on key up; the first repeat takes up to 500 ms.
 const BURST_GAP_MS = 600;
+// Keeps the maker's music playing. patches/ removes the AllowBluetooth option, which iOS rejects for Playback.
+const MIX_WITH_OTHERS = true;
 
 // Evaluating the library throws where its native module is not linked, so it is loaded on first use.
 function getVolumeManager() {
@@ -97,8 +99,7 @@ export function createVolumeKeys() {
 
     /** Activates iOS's audio session in the Playback category, which the silent switch does not mute. */
     async activateAudioSession() {
-      // mixWithOthers stays off: the library pairs it with AllowBluetooth, which iOS rejects for Playback.
-      await getVolumeManager().setCategory('Playback');
+      await getVolumeManager().setCategory('Playback', MIX_WITH_OTHERS);
       await getVolumeManager().setActive(true);
     },
     resetAudioSession: () => getVolumeManager().setCategory('Ambient'),

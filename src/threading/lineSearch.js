@@ -2,26 +2,22 @@ import { parseInteger } from '../board/parseNumber';
 
 const MAX_NEARBY_LINE_COUNT = 100;
 
-/** Returns the 1-based numbers of the lines that run from `fromNail` to `toNail`, nearest to `referenceLine` first. */
-export function findLineNumbers(sequence, fromNail, toNail, referenceLine) {
-  const lineNumbers = [];
-  for (let lineNumber = 1; lineNumber < sequence.length; lineNumber++) {
-    if (sequence[lineNumber - 1] === fromNail && sequence[lineNumber] === toNail) lineNumbers.push(lineNumber);
-  }
-  // Of two equally near lines the earlier comes first, since it cannot skip any.
-  return lineNumbers.sort((a, b) => Math.abs(a - referenceLine) - Math.abs(b - referenceLine) || a - b);
+/** Returns the 1-based number of the line from `fromNail` to `toNail`, or null. A pattern never repeats a pair. */
+function findLineNumber(sequence, fromNail, toNail) {
+  const index = sequence.findIndex((nail, nailIndex) => nail === fromNail && sequence[nailIndex + 1] === toNail);
+  return index === -1 ? null : index + 1;
 }
 
 /**
  * Finds the line that was threaded last. `status` is 'incomplete' (a nail is null), 'found',
- * 'reversed' (only the opposite direction exists) or 'notFound'; `lineNumbers` is empty unless it is 'found'.
+ * 'reversed' (only the opposite direction exists) or 'notFound'; `lineNumber` is null unless it is 'found'.
  */
-export function searchByNails(sequence, { previousNail, lastNail, currentLine }) {
-  if (previousNail === null || lastNail === null) return { status: 'incomplete', lineNumbers: [] };
-  const lineNumbers = findLineNumbers(sequence, previousNail, lastNail, currentLine);
-  if (lineNumbers.length > 0) return { status: 'found', lineNumbers };
-  const isReversed = findLineNumbers(sequence, lastNail, previousNail, currentLine).length > 0;
-  return { status: isReversed ? 'reversed' : 'notFound', lineNumbers };
+export function searchByNails(sequence, { previousNail, lastNail }) {
+  if (previousNail === null || lastNail === null) return { status: 'incomplete', lineNumber: null };
+  const lineNumber = findLineNumber(sequence, previousNail, lastNail);
+  if (lineNumber !== null) return { status: 'found', lineNumber };
+  const isReversed = findLineNumber(sequence, lastNail, previousNail) !== null;
+  return { status: isReversed ? 'reversed' : 'notFound', lineNumber };
 }
 
 /** Returns whether `lineNumber` is so far from `currentLine` that a misread nail is the likelier explanation. */

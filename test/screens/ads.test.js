@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createFakeAdsProvider } from '../../dev/fakeAdsProvider';
 import { createAdsProvider } from '../../src/services/adsProvider';
 import { createFakeServices } from '../fakes/services';
-import { advanceTime, openDesign, renderApp, renderAppWithDesign, restartApp } from '../support/renderApp';
+import { renderGuide } from '../support/guideActions';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 import { seedSettings } from '../support/seedDesign';
 
 function throwAdError() {
@@ -39,10 +40,8 @@ it.each([
   expect(getLayout()).toBe(layoutWithoutAds);
 });
 
-it('shows no banner above the list', async () => {
-  await renderAppWithDesign();
-
-  await openDesign();
+it('shows no banner in the threading guide', async () => {
+  await renderGuide();
 
   expect(screen.queryByText('Ad')).not.toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ describe('a new design', () => {
 
     await typeText('Diameter', '200');
 
-    expect(screen.getByText(/Nails are only 2\.9 mm apart/)).toBeOnTheScreen();
+    expect(screen.getByText(/Nails are only 3 mm apart/)).toBeOnTheScreen();
   });
 
   it('shows the rounded count and the gap of a square', async () => {

@@ -55,9 +55,9 @@ describe('a line', () => {
 
   it('says where the thread hangs until the first step', async () => {
     await renderGuide();
-    expect(screen.getByText('Your thread should hang from nail 133.')).toBeOnTheScreen();
+    expect(screen.getByText('Thread hangs from nail 133')).toBeOnTheScreen();
     await tapGuide();
-    expect(screen.queryByText(/should hang/)).toBeNull();
+    expect(screen.queryByText(/Thread hangs/)).toBeNull();
   });
 
   it('hides the preview when there is no room for it', async () => {

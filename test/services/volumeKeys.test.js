@@ -178,6 +178,12 @@ it('activates the audio category that the silent switch does not mute', async ()
   expect(device.state).toMatchObject({ category: 'Playback', isSessionActive: true });
 });
 
+it('lets other apps keep playing audio', async () => {
+  const { device, volumeKeys } = createAdapter();
+  await volumeKeys.activateAudioSession();
+  expect(device.state.isMixing).toBe(true);
+});
+
 it('resets the audio category to Ambient', async () => {
   const { device, volumeKeys } = createAdapter();
   await volumeKeys.activateAudioSession();

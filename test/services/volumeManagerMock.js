@@ -52,7 +52,8 @@ export function createVolumeManagerMock({ level, androidLevelCount = 15 }) {
       state.isSessionActive = isActive;
     },
     async setCategory(category, mixWithOthers = false) {
-      if (!(category === 'Playback' && mixWithOthers)) state.category = category;
+      state.category = category;
+      state.isMixing = mixWithOthers;
     },
   };
 

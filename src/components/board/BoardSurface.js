@@ -2,21 +2,22 @@ import { View } from 'react-native';
 
 import { boardColors, layout, shadows } from '../../styles/theme';
 
-const SQUARE_CORNER_FRACTION = 0.025;
+/** Corner radius over size, by shape. */
+export const CORNER_FRACTIONS = { round: 0.5, square: 0.025 };
 
 /** The bare board, `size` points across. */
-export function BoardSurface({ board, size, hasShadow = true, style, children, ...props }) {
+export function BoardSurface({ board, size, hasShadow = true, children, ...props }) {
   const palette = boardColors[board.threadColour];
   const surfaceStyle = {
     width: size,
     height: size,
-    borderRadius: size * (board.shape === 'round' ? 0.5 : SQUARE_CORNER_FRACTION),
+    borderRadius: size * CORNER_FRACTIONS[board.shape],
     borderWidth: 1,
     borderColor: palette.edge,
     backgroundColor: palette.board,
   };
   return (
-    <View style={[layout.centered, surfaceStyle, hasShadow && shadows.board, style]} {...props}>
+    <View style={[layout.centered, surfaceStyle, hasShadow && shadows.board]} {...props}>
       {children}
     </View>
   );

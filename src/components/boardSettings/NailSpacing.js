@@ -6,19 +6,17 @@ import { Notice } from '../Notice';
 
 /** States the gap between nails, and the count of a square board when it differs from `typedNailCount`. */
 export function NailSpacing({ board, typedNailCount }) {
-  const gapMm = getNailGapMm(board);
-  // Rounding down keeps a gap under the limit from reading as the limit; the epsilon absorbs binary error.
-  const displayedGapMm = Math.floor(gapMm * 10 + 1e-6) / 10;
+  const gapMm = Number(getNailGapMm(board).toFixed(1));
   const roundingText =
     board.nailCount === typedNailCount ? '' : `Rounded to ${board.nailCount} nails, ${board.nailCount / 4} a side. `;
 
-  if (displayedGapMm < MIN_NAIL_GAP_MM) {
+  if (gapMm < MIN_NAIL_GAP_MM) {
     const advice = `Under ${MIN_NAIL_GAP_MM} mm they are hard to hammer and thread, so try fewer nails or a larger board.`;
-    return <Notice tone="warning" message={`${roundingText}Nails are only ${displayedGapMm} mm apart. ${advice}`} />;
+    return <Notice tone="warning" message={`${roundingText}Nails are only ${gapMm} mm apart. ${advice}`} />;
   }
   return (
     <AppText variant="caption" color={colors.textMuted}>
-      {`${roundingText}Nails are ${displayedGapMm} mm apart.`}
+      {`${roundingText}Nails are ${gapMm} mm apart.`}
     </AppText>
   );
 }

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Notice } from '../Notice';
 
 const NOTICES = {
@@ -15,10 +13,5 @@ const NOTICES = {
 /** Shows the most serious problem only, since the guide has no room for two. */
 export function GuideNotice({ isProgressUnsaved, voiceProblem }) {
   const problem = isProgressUnsaved ? 'unsaved' : voiceProblem;
-  return problem ? <Notice {...NOTICES[problem]} style={styles.notice} /> : null;
+  return problem ? <Notice {...NOTICES[problem]} isCompact /> : null;
 }
-
-const styles = StyleSheet.create({
-  // The guide does not scroll: with the largest text on a small phone, the message loses its end before the nail does.
-  notice: { flexShrink: 1, alignItems: 'flex-start', overflow: 'hidden' },
-});

@@ -7,7 +7,6 @@ import { AppText } from '../AppText';
 import { FormField } from '../FormField';
 import { Notice } from '../Notice';
 import { ContinueButton } from './ContinueButton';
-import { LineChoices } from './LineChoices';
 
 function describeThreadedLine({ sequence, lineCount }, lineNumber) {
   const nextStep = lineNumber === lineCount ? 'It is the last one.' : `Next is nail ${sequence[lineNumber + 1]}.`;
@@ -15,8 +14,8 @@ function describeThreadedLine({ sequence, lineCount }, lineNumber) {
 }
 
 export function NailSearch({ form, pattern, nailCount, currentLine, onMoveToLine }) {
-  const search = useNailSearch({ form, sequence: pattern.sequence, nailCount, currentLine });
-  const { previousNail, lastNail, lineNumbers, selectedLine } = search;
+  const search = useNailSearch({ form, sequence: pattern.sequence, nailCount });
+  const { previousNail, lastNail, lineNumber } = search;
   const fieldProps = { control: form.control, rules: search.rules, keyboardType: 'number-pad', style: layout.fill };
   return (
     <>
@@ -27,16 +26,8 @@ export function NailSearch({ form, pattern, nailCount, currentLine, onMoveToLine
         <FormField name="previousNail" label="Nail before" {...fieldProps} />
         <FormField name="lastNail" label="Last nail" {...fieldProps} />
       </View>
-      {lineNumbers.length > 1 && (
-        <LineChoices
-          sequence={pattern.sequence}
-          lineNumbers={lineNumbers}
-          selectedLine={selectedLine}
-          onSelect={search.selectLine}
-        />
-      )}
-      {selectedLine !== null && <Notice tone="success" message={describeThreadedLine(pattern, selectedLine)} />}
-      {selectedLine !== null && isDistantLine(selectedLine, currentLine) && (
+      {lineNumber !== null && <Notice tone="success" message={describeThreadedLine(pattern, lineNumber)} />}
+      {lineNumber !== null && isDistantLine(lineNumber, currentLine) && (
         <Notice
           tone="warning"
           message={`That is a long way from line ${currentLine}, where the guide is now. Check both nails first.`}
@@ -56,7 +47,7 @@ export function NailSearch({ form, pattern, nailCount, currentLine, onMoveToLine
         />
       )}
       <ContinueButton
-        lineNumber={selectedLine === null ? null : selectedLine + 1}
+        lineNumber={lineNumber === null ? null : lineNumber + 1}
         lineCount={pattern.lineCount}
         onMoveToLine={onMoveToLine}
       />

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { getImageLayout } from '../../board/crop';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
-
-const SQUARE_CORNER_RATIO = 0.06;
+import { CORNER_FRACTIONS } from '../board/BoardSurface';
 
 /** Shows the part of a stored photo that `crop` selects, `size` points wide, in the board's shape. */
 export function CroppedPhoto({ sourceImagePath, crop, shape, size }) {
   const uri = usePhotoUri(sourceImagePath);
-  const borderRadius = size * (shape === 'round' ? 0.5 : SQUARE_CORNER_RATIO);
+  const borderRadius = size * CORNER_FRACTIONS[shape];
 
   return (
     <View

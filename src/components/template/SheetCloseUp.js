@@ -6,7 +6,7 @@ import { describeSheetNails } from '../../template/describeSheet';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
-import { FittedArea } from './FittedArea';
+import { FittedArea } from '../FittedArea';
 import { ZoomableSheet } from './ZoomableSheet';
 
 const MIN_PAGE_HEIGHT = 120;

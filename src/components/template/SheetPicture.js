@@ -3,7 +3,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 
 import { colors } from '../../styles/theme';
 import { BLACK, STROKE_WIDTH_MM } from '../../template/shapes';
-import { formatCirclesPath, formatViewBox } from './svgGeometry';
+import { formatCirclesPath } from '../svgGeometry';
 
 // Font engines round the metrics of a 2-unit font, so text is set larger and scaled down.
 const FONT_SCALE = 10;
@@ -34,11 +34,11 @@ function SheetText({ text, position, sizeMm, isBold, anchor, angle }) {
   );
 }
 
-/** Draws the part of a page's `shapes` that is inside `viewBox`, a box in mm, and fills its parent. */
+/** Draws the part of a page's `shapes` that is inside `viewBox`, in mm, and fills its parent. */
 export const SheetPicture = memo(function SheetPicture({ shapes, viewBox }) {
   const getShapes = (type) => shapes.filter((shape) => shape.type === type);
   return (
-    <Svg width="100%" height="100%" viewBox={formatViewBox(viewBox)}>
+    <Svg width="100%" height="100%" viewBox={viewBox}>
       {groupLines(getShapes('line')).map(({ key, widthMm, grey, dashMm, pathData }) => (
         <Path
           key={key}

@@ -9,7 +9,7 @@ import { describeSheetNails } from '../../template/describeSheet';
 import { isTenthNail } from '../../template/nailLabels';
 import { DIGIT_HEIGHT_EM } from '../../template/shapes';
 import { Touchable } from '../Touchable';
-import { fitBox, formatCirclesPath, formatViewBox } from './svgGeometry';
+import { fitBox, formatCirclesPath, formatViewBox } from '../svgGeometry';
 
 // In points on the screen.
 const SHEET_GAP = 2;

@@ -1,4 +1,4 @@
-import { getBoxSize } from '../../template/boxes';
+import { getBoxSize } from '../template/boxes';
 
 export function formatViewBox(box) {
   const { width, height } = getBoxSize(box);
