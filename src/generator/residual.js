@@ -62,12 +62,16 @@ export function createResidual(target, settings) {
     const { view, firstRow, endRow, firstX, slope } = traceLine(fromNail, toNail);
     const { cells } = view;
     const step = sampleStride * (GRID_SIZE + slope);
-    const sampleCount = ((endRow - firstRow + sampleStride - 1) / sampleStride) | 0;
+    // Two samples per iteration spare the interpreter half of the loop's bookkeeping.
+    const pairStep = 2 * step;
+    const pairCount = ((endRow - firstRow + sampleStride - 1) / (2 * sampleStride)) | 0;
     const start = firstRow * GRID_SIZE + firstX;
-    const end = start + (sampleCount - 0.5) * step;
+    const end = start + pairCount * pairStep - step;
     let sum = 0;
-    for (let position = start; position < end; position += step) sum += cells[position | 0];
-    return sum / sampleCount;
+    for (let position = start; position < end; position += pairStep) {
+      sum += cells[position | 0] + cells[(position + step) | 0];
+    }
+    return sum / (2 * pairCount);
   }
 
   /** Subtracts the line from both views. Nails are at least one cell from the edge, so no index leaves its row. */
@@ -77,8 +81,9 @@ export function createResidual(target, settings) {
     const otherCells = (view === upright ? transposed : upright).cells;
     const amount = (opacity * Math.hypot(1, slope)) / LINE_WIDTH_CELLS;
     for (let row = firstRow, x = firstX; row < endRow; row++, x += slope) {
-      const index = row * GRID_SIZE + (x | 0);
-      const otherIndex = (x | 0) * GRID_SIZE + row;
+      const column = x | 0;
+      const index = row * GRID_SIZE + column;
+      const otherIndex = column * GRID_SIZE + row;
       otherCells[otherIndex - GRID_SIZE] = cells[index - 1] -= amount * weights[index - 1];
       otherCells[otherIndex] = cells[index] -= amount * weights[index];
       otherCells[otherIndex + GRID_SIZE] = cells[index + 1] -= amount * weights[index + 1];

@@ -7,6 +7,7 @@ import { getTuning } from './tuning';
 const MAX_BLANK_DARKNESS = 0.04;
 const MIN_SUBJECT_DARKNESS = 0.15;
 const MAX_CONTRAST_GAIN = 4;
+// Radii are in grid cells.
 const SMOOTHING_RADIUS = 1;
 const UNSHARP_RADIUS = 6;
 const SHADOW_EXPONENT = 5;
@@ -14,6 +15,7 @@ const SHADOW_EXPONENT = 5;
 const CENTRE_SIGMA = 0.45;
 const EDGE_WEIGHT = 0.05;
 const FEATURE_WEIGHT = 0.5;
+// A target somewhat above the budget keeps more contrast than one that the thread can fully supply.
 const MAX_BUDGET_RATIO = 1.6;
 
 /** A photo is blank when it is within sensor noise of the bare board and has no small subject either. */
