@@ -1,7 +1,11 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { colors, layout } from '../styles/theme';
 
 export function Loading({ label }) {
-  return <ActivityIndicator aria-label={label} size="large" color={colors.primary} style={layout.fill} />;
+  return (
+    <View accessible aria-label={label} style={[layout.fill, layout.centered]}>
+      <ActivityIndicator size="large" color={colors.primary} />
+    </View>
+  );
 }

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, layout, radii, sizes, spacing } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,9 +17,7 @@ const TONES = {
 export function Notice({ tone = 'info', icon, title, message, action, isCompact, style }) {
   const { backgroundColor, color, icon: defaultIcon } = TONES[tone];
 
-  useEffect(() => {
-    if (tone !== 'info') AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+  useAnnouncement(tone === 'info' ? null : message);
 
   return (
     <View style={[layout.row, styles.notice, { backgroundColor }, style]}>

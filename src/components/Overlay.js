@@ -12,6 +12,7 @@ export function Overlay({ onClose, style, children }) {
       <Pressable aria-hidden focusable={false} onPress={onClose} style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, styles.passThrough]}>
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[layout.fill, styles.passThrough, { paddingTop: insets.top + spacing.sm }, style]}
         >

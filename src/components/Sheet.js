@@ -7,24 +7,21 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
 /** A bottom sheet, shown while it is mounted. iOS presents one modal at a time: change its content, do not swap it. */
-export function Sheet({ title, onClose, children }) {
+export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose} style={styles.anchor}>
-      <View style={[layout.column, styles.sheet]}>
+      <View style={[layout.column, styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
         <View style={[layout.row, styles.titleRow]}>
           <AppText role="heading" variant="title" isCompact style={layout.fill}>
             {title}
           </AppText>
           <IconButton icon="close" label="Close" color={colors.textMuted} onPress={onClose} />
         </View>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
-        >
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -39,5 +36,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   titleRow: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
 });

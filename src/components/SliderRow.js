@@ -4,8 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../styles/theme';
 import { AppText } from './AppText';
 
-/** A slider under its label and value; `isProminent` emphasises the label instead of the value.
- *  `sliderProps` go to @react-native-community/slider. */
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const CONTINUOUS_ADJUSTMENT_COUNT = 20;
+
+/**
+ * A slider under its label and value; `isProminent` emphasises the label instead of the value.
+ * `sliderProps` go to @react-native-community/slider.
+ */
 export function SliderRow({
   label,
   valueText,
@@ -14,6 +19,16 @@ export function SliderRow({
   style,
   ...sliderProps
 }) {
+  // VoiceOver cannot adjust the native slider, and TalkBack never completes a slide, so the wrapper does both.
+  function adjustValue({ nativeEvent }) {
+    const { value, minimumValue, maximumValue, step, onValueChange, onSlidingComplete } = sliderProps;
+    const distance = step ?? (maximumValue - minimumValue) / CONTINUOUS_ADJUSTMENT_COUNT;
+    const movedValue = nativeEvent.actionName === 'increment' ? value + distance : value - distance;
+    const nextValue = Math.min(maximumValue, Math.max(minimumValue, movedValue));
+    onValueChange(nextValue);
+    onSlidingComplete?.(nextValue);
+  }
+
   return (
     <View style={style}>
       <View style={layout.row} aria-hidden>
@@ -32,16 +47,26 @@ export function SliderRow({
           {valueText}
         </AppText>
       </View>
-      <Slider
-        accessibilityLabel={accessibilityLabel}
-        accessibilityValue={{ text: valueText }}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.borderStrong}
-        thumbTintColor={colors.primary}
-        tapToSeek
-        style={styles.slider}
-        {...sliderProps}
-      />
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={accessibilityLabel}
+        aria-valuetext={isProminent ? `${label} ${valueText}` : valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={adjustValue}
+      >
+        <View aria-hidden>
+          <Slider
+            testID={`${accessibilityLabel} slider`}
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.borderStrong}
+            thumbTintColor={colors.primary}
+            tapToSeek
+            style={styles.slider}
+            {...sliderProps}
+          />
+        </View>
+      </View>
     </View>
   );
 }

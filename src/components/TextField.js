@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, fonts, maxFontScales, radii, sizes, spacing, typography } from '../styles/theme';
 import { AppText } from './AppText';
 
-/** A labelled input with a unit `suffix`, and below it `error`, or else `hint`. Other props go to TextInput. */
-export function TextField({ label, suffix, error, hint, style, onBlur, ...inputProps }) {
+/** A labelled input with a unit `suffix`, and below it `error`. Other props go to TextInput. */
+export function TextField({ label, suffix, error, style, onBlur, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
-  const note = error ?? hint;
+  useAnnouncement(error);
 
   function handleBlur() {
     setIsFocused(false);
@@ -38,14 +39,9 @@ export function TextField({ label, suffix, error, hint, style, onBlur, ...inputP
           </AppText>
         )}
       </View>
-      {note && (
-        <AppText
-          variant="caption"
-          weight={error ? 'medium' : 'regular'}
-          color={error ? colors.error : colors.textMuted}
-          aria-live="polite"
-        >
-          {note}
+      {error && (
+        <AppText variant="caption" weight="medium" color={colors.error}>
+          {error}
         </AppText>
       )}
     </View>

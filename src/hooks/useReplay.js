@@ -55,7 +55,7 @@ export function useReplay(lineCount) {
     playAgain,
     togglePause: () => setIsPaused(!isPaused),
     startScrub: () => setIsScrubbing(true),
-    scrubTo: (line) => position.set(line),
+    scrubTo: (line) => position.set(Math.round(line)),
     endScrub: () => setIsScrubbing(false),
   };
 }

@@ -34,7 +34,7 @@ it('shows the lines chosen so far', async () => {
   await reportLines(0, 75);
   await reportLines(75, 150);
 
-  expect(screen.getByText(/^150\s+of 500 lines$/)).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar')).toHaveTextContent(/^150\s*of 500 lines/);
 });
 
 it('does not redraw full layers for a new batch', async () => {

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, openDesign, pressControl, renderAppWithDesign } from '../support/renderApp';
+import { advanceTime, dragSlider, openDesign, pressControl, renderAppWithDesign } from '../support/renderApp';
 import { findRedrawnLayers } from '../support/svgLayers';
 
 async function openReplay() {
@@ -11,13 +11,6 @@ async function openReplay() {
 
 function getShownLine() {
   return Number(screen.getByText(/^Line \d+$/, { includeHiddenElements: true }).props.children.split(' ')[1]);
-}
-
-async function dragSlider(label, value) {
-  for (const eventName of ['slidingStart', 'valueChange', 'slidingComplete']) {
-    fireEvent(screen.getByLabelText(label), eventName, value);
-    await advanceTime(20);
-  }
 }
 
 it.each([

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBilling } from '../../src/services/billing';
 import { createFakeServices } from '../fakes/services';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, dragSlider, pressControl, renderApp } from '../support/renderApp';
 import { readStoredRecord } from '../support/seedDesign';
 import { failWrites } from '../support/storage';
 
@@ -31,10 +31,20 @@ describe('preferences', () => {
   it('stores the voice speed without the slider’s float error', async () => {
     const services = await openSettings();
 
-    fireEvent(screen.getByLabelText('Voice speed'), 'slidingComplete', Math.fround(1.3));
-    await advanceTime();
+    await dragSlider('Voice speed', Math.fround(1.3));
 
     expect(readStoredRecord(services, 'settings').speechRate).toBe(1.3);
+  });
+
+  it('stores a voice speed set with a screen reader', async () => {
+    const services = await openSettings();
+
+    fireEvent(screen.getByLabelText('Voice speed'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    await advanceTime();
+
+    expect(readStoredRecord(services, 'settings').speechRate).toBe(1.1);
   });
 
   it('saves again after a failed write', async () => {

@@ -61,3 +61,11 @@ export async function renderAppWithDesign(options, services = createFakeServices
   await seedDesign(services, options);
   return renderApp(services);
 }
+
+/** Drags the slider whose accessibility label is `label` to `value`. */
+export async function dragSlider(label, value) {
+  for (const eventName of ['slidingStart', 'valueChange', 'slidingComplete']) {
+    fireEvent(screen.getByTestId(`${label} slider`, { includeHiddenElements: true }), eventName, value);
+    await advanceTime(20);
+  }
+}

@@ -50,12 +50,12 @@ export function GenerationProgress({ design, sequence, isPreparing }) {
         aria-valuenow={lineCount}
         style={[layout.centered, styles.caption]}
       >
-        <AppText color={colors.textMuted} isCentered>
+        <View style={styles.countRow}>
           <AppText variant="display" style={styles.count}>
             {lineCount}
           </AppText>
-          {`  of ${design.maxLines} lines`}
-        </AppText>
+          <AppText color={colors.textMuted}>of {design.maxLines} lines</AppText>
+        </View>
         <AppText variant="small" color={colors.textMuted} isCentered>
           {isPreparing ? 'Preparing your photo…' : 'Working on your phone. No connection needed.'}
         </AppText>
@@ -69,5 +69,12 @@ const styles = StyleSheet.create({
   picture: { maxHeight: 560, flexGrow: 0.75 },
   ring: { position: 'absolute' },
   caption: { gap: spacing.sm },
+  countRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
   count: { fontVariant: ['tabular-nums'] },
 });

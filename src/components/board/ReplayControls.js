@@ -14,7 +14,7 @@ function getPlayButton({ hasEnded, isPaused, playAgain, togglePause }) {
     : { icon: 'pause', label: 'Pause', onPress: togglePause };
 }
 
-/** `replay` comes from useReplay. */
+/** `replay` comes from useReplay. The line slider has no `step`: it would build an array of every step on each frame. */
 export function ReplayControls({ replay, lineCount }) {
   return (
     <View style={styles.controls}>
@@ -26,7 +26,6 @@ export function ReplayControls({ replay, lineCount }) {
         value={replay.currentLine}
         minimumValue={0}
         maximumValue={lineCount}
-        step={1}
         onSlidingStart={replay.startScrub}
         onValueChange={replay.scrubTo}
         onSlidingComplete={replay.endScrub}

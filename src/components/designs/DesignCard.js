@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeBoardSize } from '../../board/describeBoard';
 import { describeCurrentLine, getDesignState } from '../../board/designState';
@@ -11,7 +11,8 @@ import { ProgressBar } from '../ProgressBar';
 import { Touchable } from '../Touchable';
 import { DesignThumbnail } from './DesignThumbnail';
 
-const THUMBNAIL_SIZE = 100;
+const MAX_THUMBNAIL_SIZE = 104;
+const THUMBNAIL_WIDTH_FRACTION = 0.25;
 
 function getStatusLine(entry) {
   switch (getDesignState(entry)) {
@@ -34,6 +35,10 @@ function getStatusLine(entry) {
 
 export const DesignCard = memo(function DesignCard({ entry, units, onOpen, onRetry, onShowMenu }) {
   const { design } = entry;
+  const thumbnailSize = Math.min(
+    MAX_THUMBNAIL_SIZE,
+    Math.round(useWindowDimensions().width * THUMBNAIL_WIDTH_FRACTION),
+  );
   const status = getStatusLine(entry);
   const sizeText = describeBoardSize(design, units);
   return (
@@ -44,16 +49,16 @@ export const DesignCard = memo(function DesignCard({ entry, units, onOpen, onRet
         onLongPress={() => onShowMenu(entry)}
         style={[layout.row, styles.content]}
       >
-        <DesignThumbnail design={design} size={THUMBNAIL_SIZE} />
+        <DesignThumbnail design={design} size={thumbnailSize} />
         <View style={[layout.fill, styles.details]}>
           <AppText variant="heading" numberOfLines={2} isCompact style={styles.name}>
             {design.name}
           </AppText>
-          <AppText variant="small" color={colors.textMuted}>
+          <AppText variant="small" color={colors.textMuted} isCompact>
             {sizeText}
           </AppText>
           {status.bar && <ProgressBar {...status.bar} />}
-          <AppText variant="small" weight="medium" color={status.color}>
+          <AppText variant="small" weight="medium" color={status.color} isCompact>
             {status.text}
           </AppText>
         </View>
@@ -64,7 +69,7 @@ export const DesignCard = memo(function DesignCard({ entry, units, onOpen, onRet
           icon="refresh"
           variant="secondary"
           onPress={() => onRetry(design.id)}
-          style={styles.retry}
+          style={[styles.retry, { marginLeft: thumbnailSize + spacing.md + spacing.lg }]}
         />
       )}
       <IconButton
@@ -86,7 +91,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignSelf: 'flex-start',
     paddingHorizontal: spacing.lg,
-    marginLeft: THUMBNAIL_SIZE + spacing.md + spacing.lg,
     marginTop: -spacing.md,
     marginBottom: spacing.md,
   },

@@ -9,7 +9,11 @@ const TITLES = { options: 'Guide options', help: 'How to thread', search: 'Lost 
 /** One Sheet for all three contents, since iOS cannot present a modal while another is closing. */
 export function GuideSheet({ name, design, pattern, currentLine, onOpen, onMoveToLine, onClose }) {
   return (
-    <Sheet title={TITLES[name]} onClose={onClose}>
+    <Sheet
+      title={TITLES[name]}
+      footer={name === 'help' && <Button label="Got it" onPress={onClose} />}
+      onClose={onClose}
+    >
       {name === 'options' && (
         <>
           <VoiceSettings />
@@ -17,7 +21,7 @@ export function GuideSheet({ name, design, pattern, currentLine, onOpen, onMoveT
           <Button label={TITLES.help} icon="help-circle-outline" variant="secondary" onPress={() => onOpen('help')} />
         </>
       )}
-      {name === 'help' && <ThreadingHelp onClose={onClose} />}
+      {name === 'help' && <ThreadingHelp />}
       {name === 'search' && (
         <LineSearch design={design} pattern={pattern} currentLine={currentLine} onMoveToLine={onMoveToLine} />
       )}

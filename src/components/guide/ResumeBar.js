@@ -9,7 +9,7 @@ export function ResumeBar({ fromNail, onSearch }) {
   return (
     <Touchable onPress={onSearch} style={[layout.row, styles.bar]}>
       <AppText variant="small" weight="medium" color={colors.onAccentSurface} isCompact style={layout.fill}>
-        Thread hangs from nail {fromNail}
+        Thread hangs from nail&nbsp;{fromNail}
       </AppText>
       <AppText variant="small" weight="bold" color={colors.onAccentSurface} isCompact style={styles.actionLabel}>
         Not there?

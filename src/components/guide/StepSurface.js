@@ -2,14 +2,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, layout, spacing } from '../../styles/theme';
 
-/** The full-width area in which any tap is a step. Screen readers use the numeral's button or iOS's magic tap. */
+/** The full-width area in which any tap is a step. Screen readers use the numeral's button. */
 export function StepSurface({ onPress, children }) {
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      onMagicTap={onPress}
       style={({ pressed }) => [layout.fill, pressed && styles.pressed]}
     >
       <View style={[layout.fill, layout.column, styles.content]}>{children}</View>

@@ -1,4 +1,3 @@
-import { Button } from '../Button';
 import { TipList } from './TipList';
 
 const TIPS = [
@@ -24,11 +23,6 @@ const TIPS = [
   },
 ];
 
-export function ThreadingHelp({ onClose }) {
-  return (
-    <>
-      <TipList tips={TIPS} />
-      <Button label="Got it" onPress={onClose} />
-    </>
-  );
+export function ThreadingHelp() {
+  return <TipList tips={TIPS} />;
 }

@@ -45,7 +45,7 @@ export function SheetCloseUp({ templateLayout, sheetIndex, onSelect, onClose }) 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       {/* On Android a Modal is outside the app's gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose}>
         <Screen
           title={`Sheet ${sheet.label} · ${sheetIndex + 1} of ${sheets.length}`}
           hasBackButton={false}
