@@ -39,5 +39,5 @@ const svg = `<svg width="${OUTPUT_SIZE_PX}" height="${OUTPUT_SIZE_PX}" viewBox="
 
 await sharp(Buffer.from(svg))
   .flatten({ background: colors.lightBoard })
-  .png({ palette: true, colours: 32, dither: 0 })
+  .png({ palette: true, colours: 16, dither: 0 })
   .toFile('assets/sample-pattern.png');
