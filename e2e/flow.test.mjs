@@ -4,7 +4,7 @@ import { after, before, it } from 'node:test';
 
 import sharp from 'sharp';
 
-import { openDesign, pressControl, typeText, waitForText } from './support/actions.mjs';
+import { openDesign, openSampleBoardSettings, pressControl, typeText, waitForText } from './support/actions.mjs';
 import { pickFile } from './support/photos.mjs';
 import { startPreview } from './support/preview.mjs';
 import { createSeed } from './support/seed.mjs';
@@ -44,15 +44,9 @@ async function assertPatternResembles(page, photoPath) {
   assert.ok(correlation > 0.6, `correlation with ${photoPath} must exceed 0.6, received ${correlation}`);
 }
 
-async function openSampleBoardSettings() {
-  const page = await preview.openApp();
-  await pressControl(page, 'Try a sample photo');
-  await pressControl(page, 'Next');
-  return page;
-}
-
 it('turns the sample photo into a portrait that is still there after a restart', async () => {
-  const page = await openSampleBoardSettings();
+  const page = await preview.openApp();
+  await openSampleBoardSettings(page);
   await pressControl(page, 'Generate');
   await waitForText(page, 'Start threading');
 
@@ -78,7 +72,8 @@ it('turns a chosen photo into a square pattern in white thread', async () => {
 });
 
 it('does not cancel the generation with the second tap on Generate', async () => {
-  const page = await openSampleBoardSettings();
+  const page = await preview.openApp();
+  await openSampleBoardSettings(page);
   const box = await page.getByRole('button', { name: 'Generate' }).boundingBox();
   const session = await page.context().newCDPSession(page);
   const click = { x: box.x + box.width / 2, y: box.y + box.height / 2, button: 'left', clickCount: 1 };

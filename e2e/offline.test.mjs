@@ -12,7 +12,7 @@ import { PREVIEW_DIRECTORY, startPreview } from './support/preview.mjs';
  * Cuts the network and returns the list that collects every request. The files of the build, which a phone holds in
  * the app's package, are read from disk and do not count.
  */
-async function cutNetwork(page, previewUrl) {
+async function disableNetwork(page, previewUrl) {
   const requestUrls = [];
   await page.context().setOffline(true);
   await page.context().route(/^https?:/, (route) => {
@@ -31,7 +31,7 @@ it('creates, generates, prints and threads with the network cut, and makes no re
   const preview = await startPreview();
   test.after(() => preview.stop());
   const page = await preview.openApp();
-  const requestUrls = await cutNetwork(page, preview.url);
+  const requestUrls = await disableNetwork(page, preview.url);
   await page.reload();
 
   await pickFile(page, await readFile('bench/photos/chelsea.png'), 'image/png');

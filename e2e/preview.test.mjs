@@ -38,9 +38,10 @@ after(() => preview.stop());
 
 /** Returns the mean of a square image within `radius`, a fraction of half its side. */
 function getMeanInCircle(values, sidePx, radius) {
-  const toUnit = (pixel) => ((pixel + 0.5) / sidePx) * 2 - 1;
+  const convertToUnitRange = (pixel) => ((pixel + 0.5) / sidePx) * 2 - 1;
   const inside = values.filter(
-    (_, index) => Math.hypot(toUnit(index % sidePx), toUnit(Math.floor(index / sidePx))) < radius,
+    (_, index) =>
+      Math.hypot(convertToUnitRange(index % sidePx), convertToUnitRange(Math.floor(index / sidePx))) < radius,
   );
   return inside.reduce((sum, value) => sum + value, 0) / inside.length;
 }

@@ -1,4 +1,5 @@
 // Draws assets/sample-pattern.png: the real pattern of the sample photo, as the preview shows it.
+// Run: npx tsx scripts/drawSamplePattern.mjs
 
 import sharp from 'sharp';
 

@@ -1,12 +1,6 @@
-import { openDesign, pressControl, typeText, waitForText } from '../support/actions.mjs';
+import { openDesign, openSampleBoardSettings, pressControl, typeText, waitForText } from '../support/actions.mjs';
 
 const KEYBOARD_HEIGHT = 300;
-
-async function openSampleBoardSettings(page) {
-  await pressControl(page, 'Try a sample photo');
-  await pressControl(page, 'Next');
-  await waitForText(page, 'mm apart');
-}
 
 /** Runs in the page. A job shows its first 1200 lines and then waits; `failJob()` makes it crash. */
 function holdGenerator(services) {

@@ -19,3 +19,9 @@ export async function waitForText(page, text) {
 export async function openDesign(page, name = 'Grace Hopper') {
   await pressControl(page, new RegExp(`^${name}, `));
 }
+
+export async function openSampleBoardSettings(page) {
+  await pressControl(page, 'Try a sample photo');
+  await pressControl(page, 'Next');
+  await waitForText(page, 'mm apart');
+}

@@ -1,14 +1,12 @@
 // A crop is { x, y, w, h } as fractions of the image's width and height. It is square in pixels and spans the board.
 
+import { clamp } from './clamp';
+
 /** Zooming stops here, unless the whole image is smaller. */
 const MIN_CROP_SIDE_PX = 100;
 
 /** Half the generator's input size. Below it the pattern shows the blur of the enlarged pixels. */
 const LOW_DETAIL_SIDE_PX = 250;
-
-function clamp(value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 function getShortSide(imageSize) {
   return Math.min(imageSize.width, imageSize.height);

@@ -1,4 +1,6 @@
-export const MM_PER_UNIT = { mm: 1, cm: 10 };
+const MM_PER_UNIT = { mm: 1, cm: 10 };
+
+export const UNITS = Object.keys(MM_PER_UNIT);
 
 // Sizes are rounded to a micrometre, which removes the binary error of a division by 10.
 const MICROMETRES_PER_MM = 1000;

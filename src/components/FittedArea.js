@@ -5,17 +5,17 @@ import { layout } from '../styles/theme';
 
 /** Takes the free space of a column, at least `minHeight`, and centres `children({ width, height })` in it. */
 export function FittedArea({ minHeight = 0, style, children }) {
-  const [space, setSpace] = useState({ width: minHeight, height: minHeight });
+  const [availableSize, setAvailableSize] = useState({ width: minHeight, height: minHeight });
 
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
     // A hidden screen has no width; keeping the size avoids a redraw when it returns.
-    if (width > 0) setSpace({ width, height });
+    if (width > 0) setAvailableSize({ width, height });
   }
 
   return (
     <View onLayout={handleLayout} style={[styles.area, { minHeight }, style]}>
-      <View style={[StyleSheet.absoluteFill, layout.centered]}>{children(space)}</View>
+      <View style={[StyleSheet.absoluteFill, layout.centered]}>{children(availableSize)}</View>
     </View>
   );
 }

@@ -7,9 +7,9 @@ import { ProgressBar } from './ProgressBar';
 const STEP_LABELS = ['Photo', 'Crop', 'Board'];
 
 /** Shows the position in the new-design flow; `step` is 1-based. */
-export function FlowSteps({ step, style }) {
+export function FlowSteps({ step }) {
   return (
-    <View accessible aria-label={`Step ${step} of ${STEP_LABELS.length}`} style={[styles.steps, style]}>
+    <View accessible aria-label={`Step ${step} of ${STEP_LABELS.length}`} style={styles.steps}>
       {STEP_LABELS.map((label, index) => (
         <View key={label} style={[layout.fill, styles.step]}>
           <ProgressBar fraction={index < step ? 1 : 0} />

@@ -1,20 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useGoBack } from '../hooks/useGoBack';
 import { colors, layout, sizes, spacing } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** `action` is an IconButton for the right-hand slot. */
 export function Header({ title, action, hasBackButton = true, isDark = false }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-
-  function goBack() {
-    // A second tap during the transition would close the screen below as well.
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   return (
     <View style={[styles.header, !isDark && layout.headerBand, { paddingTop: insets.top + spacing.xs }]}>

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '../board/clamp';
 import { colors, layout, sizes } from '../styles/theme';
 import { AppText } from './AppText';
 
@@ -24,7 +25,7 @@ export function SliderRow({
     const { value, minimumValue, maximumValue, step, onValueChange, onSlidingComplete } = sliderProps;
     const distance = step ?? (maximumValue - minimumValue) / CONTINUOUS_ADJUSTMENT_COUNT;
     const movedValue = nativeEvent.actionName === 'increment' ? value + distance : value - distance;
-    const nextValue = Math.min(maximumValue, Math.max(minimumValue, movedValue));
+    const nextValue = clamp(movedValue, minimumValue, maximumValue);
     onValueChange(nextValue);
     onSlidingComplete?.(nextValue);
   }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../hooks/useSettings';
 import { spacing } from '../styles/theme';
+import { SPEECH_RATE_LIMITS } from '../threading/stepTiming';
 import { SliderRow } from './SliderRow';
 import { SwitchRow } from './SwitchRow';
 
@@ -31,8 +32,8 @@ export function VoiceSettings() {
         label="Voice speed"
         valueText={`${(draggedRate ?? settings.speechRate).toFixed(1)}×`}
         value={settings.speechRate}
-        minimumValue={0.5}
-        maximumValue={2}
+        minimumValue={SPEECH_RATE_LIMITS.min}
+        maximumValue={SPEECH_RATE_LIMITS.max}
         step={0.1}
         onValueChange={setDraggedRate}
         onSlidingComplete={saveRate}

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
-import { createBox } from '../template/boxes';
-import { fitBox, formatViewBox } from './svgGeometry';
+import { createBox, fitBox } from '../template/boxes';
+import { formatViewBox } from './svgGeometry';
 
 const MAX_ZOOM = 4;
 
@@ -25,11 +25,11 @@ function MagnifiedRegion({ box, pointsPerMm, region, backgroundColor, renderPict
 }
 
 /**
- * Fits the drawing that spans `box`, in mm, into `space`, with pinch, drag and double-tap zoom.
+ * Fits the drawing that spans `box`, in mm, into `availableSize`, with pinch, drag and double-tap zoom.
  * `renderPicture(viewBox)` returns its Svg. A zoomed Svg is a stretched bitmap, so each gesture ends with a redraw.
  */
-export function ZoomableDrawing({ label, box, space, backgroundColor, cornerFraction = 0, renderPicture }) {
-  const { scale: pointsPerMm, width, height } = fitBox(box, space);
+export function ZoomableDrawing({ label, box, availableSize, backgroundColor, cornerFraction = 0, renderPicture }) {
+  const { scale: pointsPerMm, width, height } = fitBox(box, availableSize);
   const zoomRef = useRef(null);
   const [region, setRegion] = useState(null);
   const surfaceStyle = { width, height, backgroundColor, borderRadius: width * cornerFraction };
@@ -40,7 +40,7 @@ export function ZoomableDrawing({ label, box, space, backgroundColor, cornerFrac
   }
 
   return (
-    <View style={[space, styles.clipped]}>
+    <View style={[availableSize, styles.clipped]}>
       <ResumableZoom ref={zoomRef} maxScale={MAX_ZOOM} extendGestures onGestureEnd={updateRegion}>
         <View accessible role="img" aria-label={label} style={[surfaceStyle, styles.clipped]}>
           {renderPicture(formatViewBox(box))}

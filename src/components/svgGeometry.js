@@ -14,10 +14,3 @@ export function formatCirclesPath(circles) {
     })
     .join('');
 }
-
-/** Returns the `scale`, in points per mm, and the size at which `box` fits in `space`. */
-export function fitBox(box, space) {
-  const { width, height } = getBoxSize(box);
-  const scale = Math.min(space.width / width, space.height / height);
-  return { scale, width: width * scale, height: height * scale };
-}

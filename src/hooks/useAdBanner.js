@@ -18,16 +18,17 @@ export function useAdBanner() {
     useCallback(() => {
       if (!isRequestNeeded) return undefined;
       let isExpired = false;
-      const expire = () => (isExpired = true);
-      const timer = setTimeout(expire, AD_TIMEOUT_MS);
+      const markExpired = () => (isExpired = true);
+      const timer = setTimeout(markExpired, AD_TIMEOUT_MS);
 
       async function requestBanner() {
         if ((await ads.isReady()) && !isExpired) setBanner(ads.showBanner());
       }
 
-      requestBanner().catch(expire);
+      // A provider error shows no banner.
+      requestBanner().catch(() => {});
       return () => {
-        expire();
+        markExpired();
         clearTimeout(timer);
       };
     }, [ads, isRequestNeeded]),

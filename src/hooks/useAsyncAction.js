@@ -20,5 +20,5 @@ export function useAsyncAction() {
     }
   }
 
-  return { ...state, runAction, clearError: () => setState((current) => ({ ...current, error: null })) };
+  return { ...state, runAction };
 }

@@ -22,7 +22,7 @@ export function useBoardForm(routeParams, storedDesign) {
   const form = useWatch({ control });
   const { values, errors } = parseBoardForm(form, units);
   const pixels = useCropPixels(initialDesign);
-  const suggestedColour = useMemo(() => pixels && getSuggestedThreadColour(pixels, form.shape), [pixels, form.shape]);
+  const photoColour = useMemo(() => pixels && getSuggestedThreadColour(pixels, form.shape), [pixels, form.shape]);
 
   // Crop returns with new params, and may have changed the shape.
   useEffect(() => {
@@ -37,7 +37,7 @@ export function useBoardForm(routeParams, storedDesign) {
     design: { id, sourceImagePath, sourceImageSize, crop, ...values },
     isValid: Object.keys(errors).length === 0,
     isDirty: formState.isDirty,
-    betterColour: suggestedColour === form.threadColour ? null : suggestedColour,
+    suggestedColour: photoColour === form.threadColour ? null : photoColour,
     setField: (name, value) => setValue(name, value, { shouldDirty: true }),
   };
 }

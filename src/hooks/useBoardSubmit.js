@@ -9,20 +9,20 @@ import { useAsyncAction } from './useAsyncAction';
 
 /**
  * Saves the form of Board settings, and asks before anything is lost. `entry` is the design being edited, if any.
- * `question` is `{ type: 'regenerate' }`, `{ type: 'discard', action }` or null.
+ * `dialog` is `{ type: 'regenerate' }`, `{ type: 'discard', action }` or null.
  */
 export function useBoardSubmit({ design, isDirty }, entry) {
   const store = useDesignStore();
   const navigation = useNavigation();
   const { runAction, isRunning, error } = useAsyncAction();
-  const [question, setQuestion] = useState(null);
+  const [dialog, setDialog] = useState(null);
   const isSavedRef = useRef(false);
   const isStale = Boolean(entry) && isPatternStale(entry.design, design);
   const hasPattern = entry?.design.status === 'ready';
 
   usePreventRemove(isDirty || isStale || isRunning, ({ data: { action } }) => {
     if (isSavedRef.current) navigation.dispatch(action);
-    else if (!isRunning) setQuestion({ type: 'discard', action });
+    else if (!isRunning) setDialog({ type: 'discard', action });
   });
 
   /** Makes `routeName` the only screen above the list, so that going back never re-enters the finished flow. */
@@ -34,18 +34,18 @@ export function useBoardSubmit({ design, isDirty }, entry) {
 
   /** `save` resolves to the id of the design that `routeName` then shows. */
   function saveAndOpen(routeName, save) {
-    setQuestion(null);
+    setDialog(null);
     if (!isSavedRef.current) runAction(async () => finishFlow(routeName, await save()));
   }
 
-  const regenerate = () => saveAndOpen('Generating', () => store.resetDesign(design.id, design));
+  const regeneratePattern = () => saveAndOpen('Generating', () => store.resetDesign(design.id, design));
 
   function submitForm() {
     if (!entry) saveAndOpen('Generating', () => store.createDesign(design));
     else if (!isStale)
       saveAndOpen(hasPattern ? 'DesignDetail' : 'Generating', () => store.renameDesign(design.id, design.name));
-    else if (hasPattern && entry.design.patternSummary.lineCount > 0) setQuestion({ type: 'regenerate' });
-    else regenerate();
+    else if (hasPattern && entry.design.patternSummary.lineCount > 0) setDialog({ type: 'regenerate' });
+    else regeneratePattern();
   }
 
   function generateCopy() {
@@ -54,18 +54,18 @@ export function useBoardSubmit({ design, isDirty }, entry) {
   }
 
   function discardChanges() {
-    setQuestion(null);
-    navigation.dispatch(question.action);
+    setDialog(null);
+    navigation.dispatch(dialog.action);
   }
 
   return {
     isPatternKept: hasPattern && !isStale,
     isSaving: isRunning,
     errorMessage: error && describeSaveError(error),
-    question,
-    closeQuestion: () => setQuestion(null),
+    dialog,
+    closeDialog: () => setDialog(null),
     submitForm,
-    regenerate,
+    regeneratePattern,
     generateCopy,
     discardChanges,
   };

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
 import { getBoardSettings } from '../board/boardSettings';
+import { STORAGE_FULL_MESSAGE } from '../storage/describeSaveError';
 import { isStorageFullError } from '../storage/errors';
 import { useDesignStore, useServices } from './useAppContext';
 
 const INITIAL_STATE = { phase: 'preparing', sequence: [0], errorMessage: null };
 
 const FAILURE_MESSAGES = {
-  storageFull: 'Your phone’s storage is full. Free up some space and try again.',
+  storageFull: STORAGE_FULL_MESSAGE,
   store: 'The pattern couldn’t be saved on your phone. Your photo and board settings are safe.',
   readPhoto: 'This design’s photo couldn’t be read. If Retry doesn’t help, start a new design from the photo.',
   generate: 'The pattern couldn’t be finished. Close other apps, or try fewer nails or lines.',

@@ -7,7 +7,7 @@ import { useSettings } from './useSettings';
 /**
  * Speaks each new `announcement` object while `isEnabled`; with the voice off, a screen reader gets it instead.
  * Calls `onFailure` if an announcement was not spoken to its end.
- * `problem` is 'unavailable' (no speech engine), 'failed' (the last announcement) or null.
+ * `errorType` is 'unavailable' (no speech engine), 'failed' (the last announcement) or null.
  */
 export function useGuideVoice({ announcement, isEnabled, onFailure }) {
   const { speech, volumeKeys } = useServices();
@@ -50,11 +50,11 @@ export function useGuideVoice({ announcement, isEnabled, onFailure }) {
     if (isEnabled && !shouldSpeak) AccessibilityInfo.announceForAccessibility(announcement.text);
   }, [isEnabled, shouldSpeak, announcement]);
 
-  function getProblem() {
+  function getErrorType() {
     if (!voiceEnabled) return null;
     if (!isAvailable) return 'unavailable';
     return hasFailed ? 'failed' : null;
   }
 
-  return { isSpeaking: shouldSpeak && endedAnnouncement !== announcement, problem: getProblem() };
+  return { isSpeaking: shouldSpeak && endedAnnouncement !== announcement, errorType: getErrorType() };
 }

@@ -5,24 +5,26 @@ import { isStorageFullError } from '../storage/errors';
 import { getDesignDirectory } from '../storage/filePaths';
 import { useServices } from './useAppContext';
 import { useAsyncAction } from './useAsyncAction';
+import { useGoBack } from './useGoBack';
 import { usePhotoPermission } from './usePhotoPermission';
 
-const PROBLEMS_BY_DENIED_SOURCE = { library: 'libraryDenied', camera: 'cameraDenied' };
+const ERROR_TYPES_BY_DENIED_SOURCE = { library: 'libraryDenied', camera: 'cameraDenied' };
 
-const PROBLEMS_BY_ERROR_CODE = {
+const ERROR_TYPES_BY_CODE = {
   ERR_PHOTO_TOO_LARGE: 'tooLarge',
   // Android derives the code from the name of the picker's exception.
   ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: 'noCamera',
 };
 
-function getProblemFromError(error) {
-  return isStorageFullError(error) ? 'storageFull' : (PROBLEMS_BY_ERROR_CODE[error.code] ?? 'unreadable');
+function getErrorType(error) {
+  return isStorageFullError(error) ? 'storageFull' : (ERROR_TYPES_BY_CODE[error.code] ?? 'unreadable');
 }
 
 /** Picks and imports a photo, then opens Crop. With `isSample` or `recoveredPhoto`, the import starts at once. */
 export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
   const { photos } = useServices();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const { deniedSource, setDeniedSource, requestPermission } = usePhotoPermission();
   const { isRunning, error, runAction } = useAsyncAction();
   // The system can take seconds to hand over a large photo, so the pressed button stays busy meanwhile.
@@ -43,7 +45,7 @@ export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
     try {
       const pickedPhoto = await photos.pickPhoto(source);
       if (pickedPhoto) await importAndOpenCrop(() => photos.importPhoto(pickedPhoto, getDesignDirectory));
-      else if (navigation.isFocused()) navigation.goBack();
+      else goBack();
     } catch (pickError) {
       // Before Android 10, opening the camera also prompts for the library's storage permission.
       if (pickError.code === 'ERR_USER_REJECTED_PERMISSIONS') setDeniedSource('library');
@@ -72,7 +74,7 @@ export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
     isImporting,
     deniedSource,
     busySource: isRunning ? activeSource : null,
-    problem: error ? getProblemFromError(error) : PROBLEMS_BY_DENIED_SOURCE[deniedSource],
+    errorType: error ? getErrorType(error) : ERROR_TYPES_BY_DENIED_SOURCE[deniedSource],
     pickPhoto,
     openSystemSettings: photos.openSystemSettings,
   };

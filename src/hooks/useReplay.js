@@ -23,6 +23,8 @@ export function useReplay(lineCount) {
   const [speed, setSpeed] = useState(DEFAULT_SPEED);
   const [isPaused, setIsPaused] = useState(isMotionReduced);
   const [isScrubbing, setIsScrubbing] = useState(false);
+  // Setting the position stops its animation, so the end of each scrub has to start another.
+  const [scrubCount, setScrubCount] = useState(0);
   const hasEnded = currentLine === lineCount;
   const isAnimating = !isPaused && !isScrubbing && !hasEnded;
 
@@ -36,10 +38,17 @@ export function useReplay(lineCount) {
 
   useEffect(() => {
     if (!isAnimating) return undefined;
-    const duration = ((lineCount - position.get()) / (LINES_PER_SECOND_AT_UNIT_SPEED * speed)) * 1000;
-    position.set(withTiming(lineCount, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
+    const durationMs = ((lineCount - position.get()) / (LINES_PER_SECOND_AT_UNIT_SPEED * speed)) * 1000;
+    position.set(
+      withTiming(lineCount, { duration: durationMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
     return () => cancelAnimation(position);
-  }, [isAnimating, lineCount, position, speed]);
+  }, [isAnimating, lineCount, position, speed, scrubCount]);
+
+  function endScrub() {
+    setIsScrubbing(false);
+    setScrubCount(scrubCount + 1);
+  }
 
   function playAgain() {
     position.set(0);
@@ -56,6 +65,6 @@ export function useReplay(lineCount) {
     togglePause: () => setIsPaused(!isPaused),
     startScrub: () => setIsScrubbing(true),
     scrubTo: (line) => position.set(Math.round(line)),
-    endScrub: () => setIsScrubbing(false),
+    endScrub,
   };
 }

@@ -75,7 +75,7 @@ export function useThreadingGuide(designId) {
     progress,
     isProgressUnsaved,
     announcement,
-    voiceProblem: voice.problem,
+    voiceError: voice.errorType,
     isHandsFree,
     sheetName,
     moveForward: steps.moveForward,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { BoardFields } from '../components/boardSettings/BoardFields';
-import { BoardQuestion } from '../components/boardSettings/BoardQuestion';
+import { BoardDialog } from '../components/boardSettings/BoardDialog';
 import { Button } from '../components/Button';
 import { FlowSteps } from '../components/FlowSteps';
 import { Notice } from '../components/Notice';
@@ -38,7 +38,7 @@ export function BoardSettingsScreen({ navigation, route }) {
     <Screen title="Board settings" footer={footer}>
       {!entry && <FlowSteps step={3} />}
       <BoardFields boardForm={boardForm} onEditCrop={editCrop} />
-      <BoardQuestion entry={entry} submit={submit} />
+      <BoardDialog entry={entry} submit={submit} />
     </Screen>
   );
 }

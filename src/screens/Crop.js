@@ -15,7 +15,7 @@ const MIN_HEIGHT_FOR_STEPS = 640;
 export function CropScreen({ route }) {
   const { sourceImagePath, sourceImageSize, isEditing } = route.params;
   const { crop, setCrop, shape, setShape, confirmCrop } = useCrop(route.params);
-  const hasRoomForSteps = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS;
+  const shouldShowSteps = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS;
 
   return (
     <Screen
@@ -28,7 +28,7 @@ export function CropScreen({ route }) {
         </>
       }
     >
-      {!isEditing && hasRoomForSteps && (
+      {!isEditing && shouldShowSteps && (
         <View style={[layout.column, styles.steps]}>
           <FlowSteps step={2} />
         </View>

@@ -3,7 +3,7 @@ import { getDesignState } from '../board/designState';
 import { Button } from '../components/Button';
 import { DesignDialog } from '../components/designs/DesignDialog';
 import { DetailActions } from '../components/detail/DetailActions';
-import { MintBackdrop } from '../components/detail/MintBackdrop';
+import { DetailBackdrop } from '../components/detail/DetailBackdrop';
 import { MissingPattern } from '../components/detail/MissingPattern';
 import { PatternOverview } from '../components/detail/PatternOverview';
 import { IconButton } from '../components/IconButton';
@@ -61,7 +61,7 @@ export function DesignDetailScreen({ route }) {
           onPress={() => showDesignMenu(entry, extraMenuItems)}
         />
       }
-      backdrop={<MintBackdrop />}
+      backdrop={<DetailBackdrop />}
       footer={<DetailActions entry={entry} />}
     >
       {shareErrorMessage && (

@@ -17,10 +17,10 @@ import { useDesignMenu } from '../hooks/useDesignMenu';
 import { useRecoveredPhoto } from '../hooks/useRecoveredPhoto';
 import { layout } from '../styles/theme';
 
-function describeUnreadable(count) {
-  return count === 1
+function describeUnreadableDesigns(designCount) {
+  return designCount === 1
     ? 'One design couldn’t be read. It is still stored on this phone.'
-    : `${count} designs couldn’t be read. They are still stored on this phone.`;
+    : `${designCount} designs couldn’t be read. They are still stored on this phone.`;
 }
 
 function LoadedDesigns({ entries, unreadableCount, loadDesigns }) {
@@ -32,7 +32,7 @@ function LoadedDesigns({ entries, unreadableCount, loadDesigns }) {
     unreadableCount > 0 ? (
       <Notice
         tone="warning"
-        message={describeUnreadable(unreadableCount)}
+        message={describeUnreadableDesigns(unreadableCount)}
         action={{ label: 'Try again', onPress: loadDesigns }}
       />
     ) : null;

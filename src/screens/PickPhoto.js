@@ -4,7 +4,7 @@ import { Button } from '../components/Button';
 import { FlowSteps } from '../components/FlowSteps';
 import { Message } from '../components/Message';
 import { Notice } from '../components/Notice';
-import { PhotoProblem } from '../components/photo/PhotoProblem';
+import { PhotoError } from '../components/photo/PhotoError';
 import { PhotoTips } from '../components/photo/PhotoTips';
 import { Screen } from '../components/Screen';
 import { usePickPhoto } from '../hooks/usePickPhoto';
@@ -15,7 +15,7 @@ const SOURCE_BUTTONS = [
   { source: 'camera', label: 'Take a photo', icon: 'camera-outline', variant: 'secondary' },
 ];
 
-function Body({ isImporting, problem }) {
+function Body({ isImporting, errorType }) {
   if (isImporting) {
     return (
       <View style={styles.status}>
@@ -24,11 +24,13 @@ function Body({ isImporting, problem }) {
       </View>
     );
   }
-  return problem ? <PhotoProblem problem={problem} style={styles.status} /> : <PhotoTips />;
+  return errorType ? <PhotoError errorType={errorType} style={styles.status} /> : <PhotoTips />;
 }
 
 export function PickPhotoScreen({ route }) {
-  const { isImporting, deniedSource, busySource, problem, pickPhoto, openSystemSettings } = usePickPhoto(route.params);
+  const { isImporting, deniedSource, busySource, errorType, pickPhoto, openSystemSettings } = usePickPhoto(
+    route.params,
+  );
 
   const footer = SOURCE_BUTTONS.map(({ source, ...buttonProps }) => (
     <Button
@@ -48,7 +50,7 @@ export function PickPhotoScreen({ route }) {
   return (
     <Screen title="Choose a photo" footer={footer}>
       <FlowSteps step={1} />
-      <Body isImporting={isImporting} problem={problem} />
+      <Body isImporting={isImporting} errorType={errorType} />
       <Notice icon="lock-closed-outline" message="Your photo stays on this phone. It is never uploaded." />
     </Screen>
   );

@@ -14,9 +14,9 @@ import { useTemplateExport } from '../hooks/useTemplateExport';
 import { useTemplateLayout } from '../hooks/useTemplateLayout';
 import { colors } from '../styles/theme';
 import { describeSheetCount } from '../template/describeSheet';
-import { PAPER_SIZES_MM } from '../template/paper';
+import { PAPERS } from '../template/paper';
 
-const PAPER_OPTIONS = Object.keys(PAPER_SIZES_MM).map((paper) => ({ value: paper, label: paper }));
+const PAPER_OPTIONS = PAPERS.map((paper) => ({ value: paper, label: paper }));
 const MIN_MAP_HEIGHT = 270;
 
 export function PrintTemplateScreen({ route }) {
@@ -31,7 +31,9 @@ export function PrintTemplateScreen({ route }) {
       <Screen title="Print template" footer={<TemplateActions {...templateExport} />}>
         <SegmentedControl label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
         <FittedArea minHeight={MIN_MAP_HEIGHT}>
-          {(space) => <TileMap templateLayout={templateLayout} space={space} onSelect={setCloseUpIndex} />}
+          {(availableSize) => (
+            <TileMap templateLayout={templateLayout} availableSize={availableSize} onSelect={setCloseUpIndex} />
+          )}
         </FittedArea>
         <View>
           <AppText variant="small" weight="bold" isCentered>

@@ -1,3 +1,4 @@
+import { UNITS } from '../board/units';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { About } from '../components/settings/About';
@@ -6,6 +7,7 @@ import { ChoiceRow } from '../components/settings/ChoiceRow';
 import { Section } from '../components/settings/Section';
 import { VoiceSettings } from '../components/VoiceSettings';
 import { useSettings } from '../hooks/useSettings';
+import { PAPERS } from '../template/paper';
 
 export function SettingsScreen() {
   const { settings, isUnsaved, updateSettings } = useSettings();
@@ -22,13 +24,13 @@ export function SettingsScreen() {
       <Section title="Printing and units">
         <ChoiceRow
           label="Paper"
-          values={['A4', 'Letter']}
+          values={PAPERS}
           value={settings.paper}
           onChange={(paper) => updateSettings({ paper })}
         />
         <ChoiceRow
           label="Units"
-          values={['mm', 'cm']}
+          values={UNITS}
           value={settings.units}
           onChange={(units) => updateSettings({ units })}
         />

@@ -47,7 +47,7 @@ export function ThreadingGuideScreen({ route }) {
     >
       <StepSurface onPress={guide.moveForward}>
         <GuideProgress progress={progress} lineCount={pattern.lineCount} />
-        <GuideNotice isProgressUnsaved={isProgressUnsaved} voiceProblem={guide.voiceProblem} />
+        <GuideNotice isProgressUnsaved={isProgressUnsaved} voiceError={guide.voiceError} />
         <GuidePreview design={design} pattern={pattern} progress={progress} />
         <GuideInstruction instruction={instruction} onPress={guide.moveForward} />
         <GuideStatus

@@ -21,11 +21,11 @@ export function ZoomScreen({ route }) {
   return (
     <Screen title={design.name} footer={hint} isDark isFixed>
       <FittedArea minHeight={MIN_PICTURE_HEIGHT} style={{ margin: spacing.sm }}>
-        {(space) => (
+        {(availableSize) => (
           <ZoomableDrawing
             label="Pattern"
             box={drawing.box}
-            space={space}
+            availableSize={availableSize}
             backgroundColor={boardColors[design.threadColour].board}
             cornerFraction={CORNER_FRACTIONS[design.shape]}
             renderPicture={(viewBox) => (

@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Linking } from 'react-native';
 
 import { getCropRectangle } from '../board/crop';
+import { IMAGE_SIZE } from '../generator/luminance';
 import { getPendingPhoto, getPermissionStatus, pickPhoto, requestPermission } from './photosPicker';
 import { decodePng, getResizeSteps } from './photosPixels';
 
@@ -13,7 +14,6 @@ const MAX_PICKED_PIXEL_COUNT = 250e6;
 const MAX_STORED_PIXEL_COUNT = 2048 * 2048;
 /** The texture size that every supported GPU can display. */
 const MAX_STORED_SIDE_PX = 4096;
-const CROP_SIDE_PX = 500;
 
 /** Android's encoder leaves a truncated file and reports success when the disk fills, so space is checked first. */
 const MIN_AVAILABLE_BYTES = 20e6;
@@ -90,7 +90,7 @@ export function createPhotos(files, imageLoader = Image) {
 
   async function decodeCrop(sourceImagePath, rectangle) {
     const context = ImageManipulator.manipulate(files.getUri(sourceImagePath)).crop(rectangle);
-    for (const sidePx of getResizeSteps(rectangle.width, CROP_SIDE_PX)) {
+    for (const sidePx of getResizeSteps(rectangle.width, IMAGE_SIZE)) {
       context.resize({ width: sidePx, height: sidePx });
     }
     const { uri, base64 } = await saveContext(context, { format: SaveFormat.PNG, base64: true });
@@ -129,7 +129,8 @@ export function createPhotos(files, imageLoader = Image) {
       try {
         return await storeImage(pickedPhoto.uri, getStoredLongSide(pickedPhoto), getDirectory);
       } finally {
-        await clearCache();
+        // The next start clears the cache again, so a failure here does not fail the import.
+        await Promise.allSettled([clearCache()]);
       }
     },
 

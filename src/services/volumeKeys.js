@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { clamp } from '../board/clamp';
+
 // The library reports volume changes, not key presses, and nothing changes at 0 or 1. The volume is
 // therefore held at a baseline inside this range, and a change away from the baseline is a press.
 const MIN_BASELINE = 0.2;
@@ -28,7 +30,7 @@ function setVolume(volume) {
 
 /** Moves `volume` into the baseline range, and resolves to the level that the system really took. */
 async function applyBaseline(volume) {
-  const baseline = Math.min(Math.max(volume, MIN_BASELINE), MAX_BASELINE);
+  const baseline = clamp(volume, MIN_BASELINE, MAX_BASELINE);
   if (baseline === volume) return baseline;
   await setVolume(baseline);
   return (await getVolumeManager().getVolume()).volume;
@@ -54,6 +56,7 @@ async function captureKeys(onPress) {
     lastChangeTimeMs = performance.now();
     if (isBurstStart && delta > MAX_PRESS_DELTA) {
       userVolume = volume;
+      // Events that arrive during the await are compared with the new level.
       baseline = volume;
       baseline = await applyBaseline(volume);
       return;
@@ -81,8 +84,10 @@ export function createVolumeKeys() {
     if (pressListener && !releaseKeys) {
       releaseKeys = await captureKeys(() => pressListener?.());
     } else if (!pressListener && releaseKeys) {
-      await releaseKeys();
+      // Cleared first, so that a rejected release does not block the next capture.
+      const releaseCapturedKeys = releaseKeys;
       releaseKeys = null;
+      await releaseCapturedKeys();
     }
   }
 

@@ -11,7 +11,8 @@ function getTimestamp() {
 
 /**
  * Holds every design in memory and applies changes one at a time. A change reaches memory only after it is stored,
- * and rejects otherwise; a step and the end of an unfinished generation are the exceptions, since they have happened.
+ * and rejects otherwise; a step and the end of an unfinished generation are the exceptions, which update memory
+ * even if the write fails.
  */
 export function createDesignStore({ keyValueStore, files, createId }) {
   const repository = createDesignRepository({ records: createRecords(keyValueStore), files });
@@ -20,7 +21,7 @@ export function createDesignStore({ keyValueStore, files, createId }) {
   const writeProgress = createProgressWriter({ entries, repository, enqueue });
 
   /** Returns `operation` as a function that waits for all earlier operations. */
-  function serialise(operation) {
+  function createQueuedOperation(operation) {
     return (...args) => enqueue(() => operation(...args));
   }
 
@@ -50,7 +51,7 @@ export function createDesignStore({ keyValueStore, files, createId }) {
     return { unreadableCount: results.length - loadedEntries.length };
   }
 
-  /** Loads the pattern of a ready design, gives missing progress a second read, and notes the time of use. */
+  /** Loads the pattern of a ready design, gives missing progress a second read, and updates a stored lastOpenedAt. */
   async function openDesign(designId) {
     const entry = entries.get(designId);
     if (entry?.design.status !== 'ready') return;
@@ -134,17 +135,17 @@ export function createDesignStore({ keyValueStore, files, createId }) {
     subscribe: entries.subscribe,
     getEntry: entries.get,
     listEntries: entries.list,
-    loadDesigns: serialise(loadDesigns),
-    openDesign: serialise(openDesign),
-    createDesign: serialise(createDesign),
-    copyDesign: serialise(copyDesign),
-    renameDesign: serialise((designId, name) => updateDesign(designId, { name })),
-    resetDesign: serialise(resetDesign),
-    startGeneration: serialise((designId) => updateDesign(designId, { status: 'generating' })),
-    cancelGeneration: serialise(cancelGeneration),
-    failGeneration: serialise((designId) => abortGeneration(designId, 'failed')),
-    completeGeneration: serialise(completeGeneration),
-    deleteDesign: serialise(deleteDesign),
+    loadDesigns: createQueuedOperation(loadDesigns),
+    openDesign: createQueuedOperation(openDesign),
+    createDesign: createQueuedOperation(createDesign),
+    copyDesign: createQueuedOperation(copyDesign),
+    renameDesign: createQueuedOperation((designId, name) => updateDesign(designId, { name })),
+    resetDesign: createQueuedOperation(resetDesign),
+    startGeneration: createQueuedOperation((designId) => updateDesign(designId, { status: 'generating' })),
+    cancelGeneration: createQueuedOperation(cancelGeneration),
+    failGeneration: createQueuedOperation((designId) => abortGeneration(designId, 'failed')),
+    completeGeneration: createQueuedOperation(completeGeneration),
+    deleteDesign: createQueuedOperation(deleteDesign),
     saveProgress,
   };
 }

@@ -1,4 +1,4 @@
-export const PROGRESS_RETRY_INTERVAL_MS = 2000;
+const PROGRESS_RETRY_INTERVAL_MS = 2000;
 
 /**
  * Returns `writeProgress(designId)`, which stores the entry's latest progress. After a failure it sets the entry's

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { designSchema, indexSchema, patternSchema, progressSchema, settingsSchema } from './schemas';
 
 /** Stored in every record, so that a migration can proceed one record at a time. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 function createRecordType(keyValueStore, name, schema) {
   const getKey = (designId) => (designId === undefined ? name : `${name}:${designId}`);

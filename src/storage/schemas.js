@@ -1,6 +1,9 @@
 import * as v from 'valibot';
 
 import { BOARD_LIMITS, SHAPES, THREAD_COLOURS } from '../board/boardSettings';
+import { UNITS } from '../board/units';
+import { PAPERS } from '../template/paper';
+import { HANDS_FREE_SECONDS, SPEECH_RATE_LIMITS } from '../threading/stepTiming';
 
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
@@ -50,12 +53,12 @@ export const indexSchema = v.object({ designIds: v.array(v.string()) });
 
 /** Each field falls back alone, so one bad value does not reset the others. */
 export const settingsSchema = v.object({
-  paper: v.fallback(v.picklist(['A4', 'Letter']), 'A4'),
-  units: v.fallback(v.picklist(['mm', 'cm']), 'mm'),
+  paper: v.fallback(v.picklist(PAPERS), 'A4'),
+  units: v.fallback(v.picklist(UNITS), 'mm'),
   voiceEnabled: v.fallback(v.boolean(), true),
-  speechRate: v.fallback(createRangeSchema({ min: 0.5, max: 2 }), 1),
+  speechRate: v.fallback(createRangeSchema(SPEECH_RATE_LIMITS), 1),
   volumeKeysEnabled: v.fallback(v.boolean(), true),
-  handsFreeSeconds: v.fallback(createRangeSchema({ min: 2, max: 30 }), 8),
+  handsFreeSeconds: v.fallback(createRangeSchema(HANDS_FREE_SECONDS), 8),
   hasSeenThreadingHelp: v.fallback(v.boolean(), false),
   adsRemoved: v.fallback(v.boolean(), false),
 });

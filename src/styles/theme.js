@@ -44,7 +44,7 @@ export const typography = {
   display: { fontSize: 30, lineHeight: 38, fontFamily: fonts.bold },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { input: 12, button: 16, card: 18, sheet: 24, pill: 999 };
 

@@ -1,4 +1,4 @@
-import { getBoxCentre, getBoxSize } from './boxes';
+import { fitBox, getBoxCentre, getBoxSize, getClosedCorners } from './boxes';
 import { getDistanceFromEdge } from './freeSpace';
 import { createCentredText, createDot, createLines, GREY } from './shapes';
 
@@ -25,35 +25,23 @@ export function findMapLabelPoint(board, { visibleBox }) {
   return candidates.reduce((best, candidate) => (candidate.clearanceMm > best.clearanceMm ? candidate : best)).point;
 }
 
-function getClosedCorners({ left, top, right, bottom }) {
-  return [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-    { x: left, y: top },
-  ];
-}
-
 /** Returns a scale drawing of the joined sheets and their nails, centred in `area`. Nail 0 has a larger dot. */
 export function drawAssemblyMap(layout, area) {
-  const gridSize = getBoxSize(layout.gridBox);
-  const areaSize = getBoxSize(area);
-  const scale = Math.min(areaSize.width / gridSize.width, areaSize.height / gridSize.height);
+  const { scale } = fitBox(layout.gridBox, getBoxSize(area));
   const gridCentre = getBoxCentre(layout.gridBox);
   const areaCentre = getBoxCentre(area);
-  const toPagePoint = ({ x, y }) => ({
+  const convertToPagePoint = ({ x, y }) => ({
     x: areaCentre.x + (x - gridCentre.x) * scale,
     y: areaCentre.y + (y - gridCentre.y) * scale,
   });
 
   return [
     ...layout.sheets.flatMap((sheet) => [
-      ...createLines(getClosedCorners(sheet.visibleBox).map(toPagePoint), { grey: GREY }),
-      createCentredText(sheet.label, toPagePoint(findMapLabelPoint(layout.board, sheet)), SHEET_LABEL),
+      ...createLines(getClosedCorners(sheet.visibleBox).map(convertToPagePoint), { grey: GREY }),
+      createCentredText(sheet.label, convertToPagePoint(findMapLabelPoint(layout.board, sheet)), SHEET_LABEL),
     ]),
     ...layout.nails.map(({ number, position }) =>
-      createDot(toPagePoint(position), number === 0 ? FIRST_NAIL_RADIUS_MM : NAIL_RADIUS_MM),
+      createDot(convertToPagePoint(position), number === 0 ? FIRST_NAIL_RADIUS_MM : NAIL_RADIUS_MM),
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { createCentredBox, expandBox, mergeBoxes, movePoint } from './boxes';
+import { createBox, createCentredBox, expandBox, getClosedCorners, mergeBoxes, movePoint } from './boxes';
 import { createCentredText, createLines, GREY, STROKE_WIDTH_MM } from './shapes';
 
 // At 1200 mm, the polygon is within 0.03 mm of the circle.
@@ -26,24 +26,20 @@ function getOutlinePoints({ shape, boardSizeMm }, insetMm) {
       getPointOnCircle(boardSizeMm, boardSizeMm / 2 - insetMm, (2 * Math.PI * index) / ROUND_OUTLINE_SEGMENT_COUNT),
     );
   }
-  const min = insetMm;
-  const max = boardSizeMm - insetMm;
-  return [
-    { x: min, y: min },
-    { x: max, y: min },
-    { x: max, y: max },
-    { x: min, y: max },
-    { x: min, y: min },
-  ];
+  return getClosedCorners(expandBox(createBox(0, 0, boardSizeMm, boardSizeMm), -insetMm));
 }
 
 /** Returns the lines of an arrow along `points` and its box. */
 function createArrow(points) {
   const [previous, tip] = points.slice(-2);
   const angle = Math.atan2(previous.y - tip.y, previous.x - tip.x);
-  const getBarb = (turn) => movePoint(tip, { x: Math.cos(angle + turn), y: Math.sin(angle + turn) }, ARROW_HEAD_MM);
+  const getArrowHeadPoint = (angleOffset) =>
+    movePoint(tip, { x: Math.cos(angle + angleOffset), y: Math.sin(angle + angleOffset) }, ARROW_HEAD_MM);
   return {
-    lines: [...createLines(points, ARROW_STYLE), ...createLines([getBarb(0.5), tip, getBarb(-0.5)], ARROW_STYLE)],
+    lines: [
+      ...createLines(points, ARROW_STYLE),
+      ...createLines([getArrowHeadPoint(0.5), tip, getArrowHeadPoint(-0.5)], ARROW_STYLE),
+    ],
     box: expandBox(mergeBoxes(points.map((point) => createCentredBox(point, 0, 0))), ARROW_HEAD_MM),
   };
 }

@@ -31,6 +31,23 @@ export function mergeBoxes(boxes) {
   }));
 }
 
+export function getClosedCorners({ left, top, right, bottom }) {
+  return [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+    { x: left, y: top },
+  ];
+}
+
+/** Returns the `scale` and the size at which `box` fits in `availableSize`. */
+export function fitBox(box, availableSize) {
+  const { width, height } = getBoxSize(box);
+  const scale = Math.min(availableSize.width / width, availableSize.height / height);
+  return { scale, width: width * scale, height: height * scale };
+}
+
 export function containsBox(outer, inner) {
   return (
     inner.left >= outer.left && inner.right <= outer.right && inner.top >= outer.top && inner.bottom <= outer.bottom

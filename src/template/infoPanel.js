@@ -26,7 +26,10 @@ const LABEL_BASELINE_MM = 11;
 /** Returns the multiples of SEARCH_STEP_MM up to `slackMm` / 2 in both directions, smallest first. */
 function getSearchOffsets(slackMm) {
   const count = 2 * Math.floor(slackMm / 2 / SEARCH_STEP_MM) + 1;
-  return Array.from({ length: count }, (_, index) => Math.ceil(index / 2) * SEARCH_STEP_MM * (-1) ** index);
+  return Array.from(
+    { length: count },
+    (_, index) => Math.ceil(index / 2) * SEARCH_STEP_MM * (index % 2 === 0 ? 1 : -1),
+  );
 }
 
 /** Returns the free box of `size` that is nearest to the centre of `area`, or null. */

@@ -1,3 +1,4 @@
+import { clamp } from '../board/clamp';
 import { getNailGapMm, getNailPositions, NAIL_MARGIN_MM, roundNailCount } from '../board/nailGeometry';
 import { createCentredBox, mergeBoxes, movePoint } from './boxes';
 import { OVERLAP_MM } from './paper';
@@ -33,7 +34,7 @@ const COMPACT_INSIDE = { side: INWARDS, offsetMm: COMPACT_OFFSET_MM, sizeMm: COM
 const COMPACT_OUTSIDE = { ...COMPACT_INSIDE, side: OUTWARDS };
 
 /**
- * Returns how the labels of `board` are arranged, from the roomiest to the densest:
+ * Returns how the labels of `board` are arranged, from the sparsest to the densest:
  * 'upright' text, 'radial' text pointing at its dot, or radial text 'staggered' on both sides of the nails.
  */
 function getLabelStyle(board) {
@@ -131,7 +132,7 @@ export function layOutNails(board) {
   const positions = getNailPositions(board);
   const style = getLabelStyle(board);
   const getPlacement = board.shape === 'round' ? getRoundPlacement : getSquarePlacement;
-  const dotRadiusMm = Math.min(0.7, Math.max(0.3, style.gapMm / 5));
+  const dotRadiusMm = clamp(style.gapMm / 5, 0.3, 0.7);
   return positions.map((position, nail) =>
     layOutNail(
       nail,

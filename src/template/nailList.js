@@ -1,3 +1,4 @@
+import { normaliseName } from '../board/boardForm';
 import { describeNumbering, getBoardFacts } from './boardFacts';
 
 const NAILS_PER_ROW = 10;
@@ -39,7 +40,7 @@ export function createNailList({ design, pattern }) {
     { label: 'Lines', value: pattern.lineCount },
   ];
   const paragraphs = [
-    `${design.name.replace(/\s+/g, ' ').trim()}\nThreadlight nail list`,
+    `${normaliseName(design.name)}\nThreadlight nail list`,
     facts.map(({ label, value }) => `${label}: ${value}`).join('\n'),
     describeNumbering(design.shape),
     ...formatSequence(pattern.sequence),

@@ -3,6 +3,8 @@ export const PAPER_SIZES_MM = {
   Letter: { width: 215.9, height: 279.4 },
 };
 
+export const PAPERS = Object.keys(PAPER_SIZES_MM);
+
 /** Nothing is drawn closer than this to the paper's edge. */
 export const PAPER_MARGIN_MM = 10;
 

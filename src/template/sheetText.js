@@ -1,3 +1,5 @@
+import { normaliseName } from '../board/boardForm';
+
 // The printable characters of WinAnsi, the encoding of the PDF's standard fonts, without the soft hyphen.
 const DRAWABLE_TEXT_PATTERN = /^[ -~¡-¬®-ÿ€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]*$/;
 
@@ -6,7 +8,7 @@ const CAPITAL_WIDTH_PATTERN = /[A-ZÀ-ÞŠŸ&©®]/;
 
 /** Returns `name` on one line, or null if it is blank or has a character that the font cannot draw. */
 export function getDrawableName(name) {
-  const text = name.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const text = normaliseName(name.normalize('NFC'));
   return text !== '' && DRAWABLE_TEXT_PATTERN.test(text) ? text : null;
 }
 

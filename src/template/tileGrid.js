@@ -1,14 +1,15 @@
+import { clamp } from '../board/clamp';
 import { createBox, expandBox, mergeBoxes } from './boxes';
 import { getTileSize, OVERLAP_MM } from './paper';
 
-// Moving the grid a little off centre often saves a sheet that the nails only graze, or moves a seam off a nail.
+// Moving the grid a little off centre often saves a sheet that the nails barely overlap, or moves a seam off a nail.
 const GRID_SHIFTS_MM = [0, 3, -3, 9, -9, 16, -16];
 const ROUNDING_TOLERANCE_MM = 1e-6;
 
 /** Returns the index of the tile that shows `coordinate` once the sheets are joined. */
 function getTileIndex({ start, step, count }, coordinate) {
   const index = Math.floor((coordinate - start - OVERLAP_MM / 2) / step);
-  return Math.min(count - 1, Math.max(0, index));
+  return clamp(index, 0, count - 1);
 }
 
 /**
@@ -83,7 +84,7 @@ function createTile(row, column, columns, rows) {
     right: column === columns.count - 1 ? tileBox.right : seamBox.right,
     bottom: row === rows.count - 1 ? tileBox.bottom : seamBox.bottom,
   };
-  return { label: `${String.fromCharCode(65 + row)}${column + 1}`, row, column, tileBox, visibleBox };
+  return { label: `${String.fromCharCode('A'.charCodeAt(0) + row)}${column + 1}`, row, column, tileBox, visibleBox };
 }
 
 /**

@@ -1,4 +1,5 @@
 export const HANDS_FREE_SECONDS = { min: 2, max: 30 };
+export const SPEECH_RATE_LIMITS = { min: 0.5, max: 2 };
 
 export const DOUBLE_TAP_WINDOW_MS = 250;
 // A tap that lands just after a hands-free step was meant for the line before it, and would skip a line.

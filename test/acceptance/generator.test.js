@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createGreyPixels } from '../fakes/photos';
 import { createFakeServices } from '../fakes/services';
-import { listStoredRecords, openNewBoardSettings } from '../support/createFlow';
+import { openNewBoardSettings } from '../support/createFlow';
 import { pressControl, typeText } from '../support/renderApp';
+import { listStoredRecords } from '../support/seedDesign';
 
 function createServicesWithGreyPhoto(grey) {
   const services = createFakeServices();

@@ -4,17 +4,17 @@ export function createFakeBilling() {
   let isReachable = true;
   let purchaseStatus = 'purchased';
 
-  function respond(getResult) {
+  function createStoreMethod(getResult) {
     return async () => (isReachable ? getResult() : { status: 'unreachable' });
   }
 
   return {
-    getProduct: respond(() => ({ status: 'available', price: '$2.99' })),
-    purchase: respond(() => {
+    getProduct: createStoreMethod(() => ({ status: 'available', price: '$2.99' })),
+    purchase: createStoreMethod(() => {
       isOwned ||= purchaseStatus === 'purchased';
       return { status: purchaseStatus };
     }),
-    restore: respond(() => ({ status: isOwned ? 'restored' : 'notFound' })),
+    restore: createStoreMethod(() => ({ status: isOwned ? 'restored' : 'notFound' })),
 
     /** `status` is 'purchased', 'cancelled', 'pending' or 'failed'. */
     setPurchaseStatus(status) {

@@ -24,9 +24,9 @@ function getLayout() {
 afterEach(() => jest.restoreAllMocks());
 
 it.each([
-  ['refusal', { isReady: async () => false }],
+  ['isReady() false', { isReady: async () => false }],
   ['a rejection', { isReady: async () => throwAdError() }],
-  ['slowness', { isReady: () => new Promise((resolve) => setTimeout(resolve, 5000, true)) }],
+  ['a timeout', { isReady: () => new Promise((resolve) => setTimeout(resolve, 5000, true)) }],
   ['a throw in showBanner', { showBanner: throwAdError }],
   ['a banner that cannot render', { showBanner: () => <BrokenBanner /> }],
 ])('leaves the layout unchanged on %s', async (_, overrides) => {

@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createGreyPixels } from '../fakes/photos';
 import { createFakeServices } from '../fakes/services';
-import { listStoredRecords, openNewBoardSettings } from '../support/createFlow';
+import { openNewBoardSettings } from '../support/createFlow';
 import { advanceTime, openDesign, pressControl, renderAppWithDesign, typeText } from '../support/renderApp';
-import { createTestPattern, seedSettings } from '../support/seedDesign';
+import { createTestPattern, listStoredRecords, seedSettings } from '../support/seedDesign';
 import { failWrites } from '../support/storage';
 
 async function openEditedBoardSettings(options) {
@@ -80,7 +80,7 @@ describe('a new design', () => {
     await pressControl('Change the crop');
     await pressControl('Square', 'radio');
 
-    await pressControl(/^(Next|Done)$/);
+    await pressControl('Done');
 
     expect(screen.getByLabelText('Side')).toHaveDisplayValue('600');
   });
@@ -130,7 +130,7 @@ describe('editing', () => {
     expect(listStoredRecords(services, 'design')).toMatchObject([{ nailCount: 200, status: 'ready' }]);
   });
 
-  it('says how many lines are at stake', async () => {
+  it('states the current line in the regenerate confirmation', async () => {
     await openEditedBoardSettings({ progress: { currentLine: 120 } });
     await typeText('Nails', '120');
 
@@ -139,7 +139,7 @@ describe('editing', () => {
     expect(screen.getByText(/You have reached line 120 of 500/)).toBeOnTheScreen();
   });
 
-  it('generates a copy and leaves the original whole', async () => {
+  it('generates a copy and leaves the original unchanged', async () => {
     const services = await openEditedBoardSettings({ id: 'a', progress: { currentLine: 120 } });
     await typeText('Nails', '120');
     await pressControl('Generate');

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
-import { listStoredRecords } from '../support/createFlow';
 import {
   chooseMenuItem,
   openDesign,
@@ -11,7 +10,7 @@ import {
   restartApp,
   typeText,
 } from '../support/renderApp';
-import { createTestPattern, seedDesign, seedSettings } from '../support/seedDesign';
+import { createTestPattern, listStoredRecords, seedDesign, seedSettings } from '../support/seedDesign';
 import { failReads, failWrites } from '../support/storage';
 
 async function chooseCardMenuItem(label) {
@@ -89,7 +88,7 @@ describe('renaming', () => {
 });
 
 describe('deleting', () => {
-  it('states the progress at stake', async () => {
+  it('states the current line in the confirmation', async () => {
     await renderAppWithDesign({ progress: { currentLine: 1412 } });
 
     await chooseCardMenuItem('Delete');

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { listStoredRecords } from '../support/createFlow';
 import { advanceTime, openDesign, pressControl, renderAppWithDesign } from '../support/renderApp';
-import { createTestPattern } from '../support/seedDesign';
+import { createTestPattern, listStoredRecords } from '../support/seedDesign';
 import { failWrites } from '../support/storage';
 import { findRedrawnLayers } from '../support/svgLayers';
 

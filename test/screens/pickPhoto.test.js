@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
+import { emitAppStateEvent, mockAppState } from '../support/appState';
+import { createCodedError } from '../support/errors';
 import { advanceTime, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 const TIPS_TITLE = 'Close-up faces work best';
@@ -9,11 +10,6 @@ const RECOVERED_PHOTO = { uri: 'file:///cache/ImagePicker/camera.jpeg', width: 1
 
 let services;
 let photos;
-let appStateListeners;
-
-function createError(message, code) {
-  return Object.assign(new Error(message), { code });
-}
 
 /** Keeps the next call of `mock` pending, and returns a function that lets it run. */
 function deferNextCall(mock) {
@@ -32,10 +28,6 @@ async function openPickPhoto() {
   await pressControl('New design');
 }
 
-async function returnToApp() {
-  await act(async () => [...appStateListeners].forEach((listener) => listener('active')));
-}
-
 function queryCropScreen() {
   return screen.queryByLabelText('Photo crop');
 }
@@ -43,11 +35,7 @@ function queryCropScreen() {
 beforeEach(() => {
   services = createFakeServices();
   ({ photos } = services);
-  appStateListeners = new Set();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
+  mockAppState();
 });
 
 it('opens on the tips, without a permission prompt', async () => {
@@ -75,7 +63,7 @@ describe.each([
     expect(queryCropScreen()).toBeOnTheScreen();
   });
 
-  it('returns home when the picker is cancelled', async () => {
+  it('returns to the designs list when the picker is cancelled', async () => {
     photos.pickPhoto.mockResolvedValueOnce(null);
     await openPickPhoto();
     await pressControl(buttonLabel);
@@ -97,13 +85,13 @@ describe.each([
   it('clears the message when the user returns having allowed access', async () => {
     await refusePrompt();
     photos.setPermissionStatus(source, 'granted');
-    await returnToApp();
+    await emitAppStateEvent('change', 'active');
     expect(screen.getByText(TIPS_TITLE)).toBeOnTheScreen();
   });
 
   it('keeps the message when the user returns without allowing access', async () => {
     await refusePrompt();
-    await returnToApp();
+    await emitAppStateEvent('change', 'active');
     expect(screen.getByText(deniedTitle)).toBeOnTheScreen();
   });
 });
@@ -128,7 +116,7 @@ describe('the camera picker rejects', () => {
     ['ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT', 'No camera app found'],
     ['ERR_USER_REJECTED_PERMISSIONS', 'Photo access is off'],
   ])('with %s, and the screen says "%s"', async (code, expectedTitle) => {
-    photos.pickPhoto.mockRejectedValueOnce(createError('Call to launchCameraAsync has been rejected', code));
+    photos.pickPhoto.mockRejectedValueOnce(createCodedError('Call to launchCameraAsync has been rejected', code));
     await openPickPhoto();
     await pressControl('Take a photo');
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
@@ -167,7 +155,7 @@ describe('an import', () => {
     ['20000 x 20000 exceeds 250000000 pixels', 'ERR_PHOTO_TOO_LARGE', 'That photo is too large'],
     ['write failed: ENOSPC (No space left on device)', 'ERR_UNEXPECTED', 'Your phone is full'],
   ])('that fails with "%s" names the cause', async (message, code, expectedTitle) => {
-    photos.importPhoto.mockRejectedValueOnce(createError(message, code));
+    photos.importPhoto.mockRejectedValueOnce(createCodedError(message, code));
     await openPickPhoto();
     await pressControl('Choose from library');
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();

@@ -41,10 +41,14 @@ function getSheetTexts(sheetName) {
 }
 
 describe('the tile map', () => {
-  it('shows a button for each sheet, the sheet count and the calibration note', async () => {
+  it('shows a button for each sheet, and their count', async () => {
     await openTemplate();
     expect(screen.getAllByRole('button', { name: /^Sheet [AB][123]\. Nails/ })).toHaveLength(6);
     expect(screen.getByText('6 sheets and an overview page')).toBeOnTheScreen();
+  });
+
+  it('shows the calibration note', async () => {
+    await openTemplate();
     expect(screen.getByText('Print at 100%, single-sided')).toBeOnTheScreen();
   });
 
@@ -116,12 +120,18 @@ describe('printing and sharing', () => {
     );
   });
 
-  it('prints on the chosen paper, with the thread length and the units from Settings', async () => {
-    const services = await openTemplate({ settings: { units: 'cm' } });
+  it('prints on the chosen paper', async () => {
+    const services = await openTemplate();
     await pressControl('Letter', 'radio');
     await pressControl('Print');
     const [overview] = readLastPdf(services, services.printing.printPdf).pages;
     expect(overview.widthMm).toBeCloseTo(215.9);
+  });
+
+  it('prints the thread length, and the size in the units from Settings', async () => {
+    const services = await openTemplate({ settings: { units: 'cm' } });
+    await pressControl('Print');
+    const [overview] = readLastPdf(services, services.printing.printPdf).pages;
     expect(getPageText(overview)).toMatch(/50 cm across[^]*at least 813 m/);
   });
 

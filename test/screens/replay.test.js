@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, dragSlider, openDesign, pressControl, renderAppWithDesign } from '../support/renderApp';
 import { findRedrawnLayers } from '../support/svgLayers';
@@ -46,6 +46,16 @@ it('moves to a scrubbed line', async () => {
   await dragSlider('Line', 1500);
 
   expect(getShownLine()).toBe(1500);
+});
+
+it('keeps playing after a screen reader moves the line', async () => {
+  await openReplay();
+  fireEvent(screen.getByLabelText('Line'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await advanceTime(50);
+
+  await advanceTime(1000);
+
+  expect(getShownLine()).toBeGreaterThan(190);
 });
 
 it('starts from the beginning with Play again', async () => {

@@ -25,6 +25,10 @@ describe('the first use', () => {
     await pressControl('Got it');
     expect(getInstructionText()).toBe('Tie the thread to nail 0');
     expect(speech.getSpokenTexts()).toEqual(['Tie the thread to nail 0']);
+  });
+
+  it('disables Back on the start step', async () => {
+    await renderGuide({ progress: null });
     expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
   });
 
@@ -166,7 +170,14 @@ describe('time left', () => {
     expect(screen.getByText('About 30 min left')).toBeOnTheScreen();
   });
 
-  it("follows and stores the user's pace, without the time spent in a sheet", async () => {
+  it("follows and stores the user's pace", async () => {
+    const services = await renderGuide();
+    for (let index = 0; index < 11; index++) await tapGuide(2000);
+    expect(screen.getByText('About 20 min left')).toBeOnTheScreen();
+    expect(readStoredProgress(services).secondsPerLine).toBe(2);
+  });
+
+  it('excludes the time spent in a sheet from the pace', async () => {
     const services = await renderGuide();
     for (let index = 0; index < 11; index++) await tapGuide(2000);
     await pressControl('Guide options');
@@ -174,7 +185,6 @@ describe('time left', () => {
     await pressControl('Close');
     await advanceTime(1000);
     await tapGuide();
-    expect(screen.getByText('About 20 min left')).toBeOnTheScreen();
     expect(readStoredProgress(services)).toMatchObject({ currentLine: 22, secondsPerLine: 2 });
   });
 });
@@ -193,10 +203,18 @@ describe('completion', () => {
     expect(screen.getByText('Tie off at nail 170')).toBeOnTheScreen();
   });
 
-  it('is stored, spoken and felt', async () => {
+  it('is stored', async () => {
     const services = await completeDesign();
     expect(readStoredProgress(services)).toMatchObject({ currentLine: 10, completed: true });
+  });
+
+  it('is spoken', async () => {
+    const services = await completeDesign();
     expect(services.speech.getSpokenTexts().at(-1)).toBe('Finished. Tie off at nail 170');
+  });
+
+  it('has its own haptic', async () => {
+    const services = await completeDesign();
     expect(services.haptics.signals).toEqual(['completion']);
   });
 

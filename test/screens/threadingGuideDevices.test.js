@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createFakeSpeech } from '../fakes/speech';
-import { emitAppStateEvent, getInstructionText, pressVolumeKey, renderGuide, tapGuide } from '../support/guideActions';
+import { emitAppStateEvent } from '../support/appState';
+import { getInstructionText, pressVolumeKey, renderGuide, tapGuide } from '../support/guideActions';
 import { pressControl } from '../support/renderApp';
 
 const RESUME_TEXT = 'Line 10. From nail 133 to nail 170';

@@ -1,13 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeSpeech } from '../fakes/speech';
-import {
-  emitAppStateEvent,
-  getInstructionText,
-  readStoredProgress,
-  renderGuide,
-  tapGuide,
-} from '../support/guideActions';
+import { emitAppStateEvent } from '../support/appState';
+import { getInstructionText, readStoredProgress, renderGuide, tapGuide } from '../support/guideActions';
 import { advanceTime, pressControl } from '../support/renderApp';
 import { createTestPattern, readStoredRecord } from '../support/seedDesign';
 
@@ -69,11 +64,16 @@ it('ignores a tap that comes just after its own step', async () => {
   expect(getLineNumber()).toBe(11);
 });
 
-it('applies and stores a new interval while running', async () => {
-  const services = await startHandsFree();
+it('applies a new interval while running', async () => {
+  await startHandsFree();
   await pressControl('Less time for each line');
   await advanceTime(7000);
   expect(getLineNumber()).toBe(11);
+});
+
+it('stores a new interval', async () => {
+  const services = await startHandsFree();
+  await pressControl('Less time for each line');
   expect(readStoredRecord(services, 'settings').handsFreeSeconds).toBe(7);
 });
 

@@ -59,7 +59,7 @@ describe('the documents directory', () => {
     expect(await files.listDirectory('designs')).toEqual([]);
   });
 
-  it('loses everything below a deleted directory', async () => {
+  it('deletes a directory recursively', async () => {
     await files.writeFile('designs/a/exports/file', Uint8Array.of(1));
     await files.deleteDirectory('designs/a');
     expect(await files.listDirectory('designs')).toEqual([]);
@@ -71,13 +71,13 @@ describe('the documents directory', () => {
 });
 
 describe('the cache directory', () => {
-  it('hands a moved file over to the documents directory', async () => {
+  it('moves a file to the documents directory', async () => {
     const uri = createCachedFile('ImageManipulator/a.webp');
     await files.moveCachedFile(uri, 'designs/a/photo.webp');
     expect([new File(uri).exists, await readBytes('designs/a/photo.webp')]).toEqual([false, [7]]);
   });
 
-  it('loses only the named subdirectory', async () => {
+  it('deletes only the named subdirectory', async () => {
     createCachedFile('ImagePicker/a.jpg');
     createCachedFile('Other/b.jpg');
     await files.deleteCacheDirectory('ImagePicker');

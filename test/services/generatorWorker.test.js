@@ -136,7 +136,7 @@ describe('cancel', () => {
     expect(scheduleOnRN).toHaveBeenCalledTimes(1);
   });
 
-  it('discards the progress and the result that are already on their way', async () => {
+  it('discards the progress and the result that are already queued', async () => {
     const onProgress = jest.fn();
     const job = startJob(createGeneratorWorker(), { onProgress });
     runWorkerQueue();

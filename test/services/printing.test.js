@@ -4,16 +4,13 @@ import { readFileSync } from 'node:fs';
 
 import packageJson from '../../package.json';
 import { createPrinting } from '../../src/services/printing';
+import { createCodedError } from '../support/errors';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PDF_URI = 'file:///documents/Anna-template-A4.pdf';
 const TEXT_URI = 'file:///documents/Anna-nails.txt';
-
-function createCodedError(code) {
-  return Object.assign(new Error(code), { code });
-}
 
 beforeEach(() => {
   printAsync.mockReset().mockResolvedValue(null);

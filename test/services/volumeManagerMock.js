@@ -68,5 +68,5 @@ export function createVolumeManagerMock({ level, androidLevelCount = 15 }) {
     if (isAndroid && !state.isUiVisible) setLevel(state.level + direction);
   }
 
-  return { volumeManager, device: { state, levelCount, listeners, emitEvent, setLevel, pressKey } };
+  return { volumeManager, device: { state, listeners, emitEvent, setLevel, pressKey } };
 }

@@ -45,20 +45,20 @@ const OPERATIONS = {
   },
 };
 
-/** Runs `operation` in a process that dies instead of making write number `writeLimit + 1`. */
+/** Runs `operation` in a process that is killed before write number `writeLimit + 1`. */
 async function runUntilKilled(operation, writeLimit) {
   const services = createStorageServices();
   await seedDesign(services, { id: 'old', name: 'Old', pattern: OLD_PATTERN, progress: { currentLine: 400 } });
   await seedDesign(services, { id: 'draft', name: 'Draft', nailCount: 240, status: 'draft' });
   let writeCount = 0;
   const isKilled = await new Promise((resolve, reject) => {
-    const mortalServices = interceptWrites(services, (write) => {
+    const interceptedServices = interceptWrites(services, (write) => {
       if (writeCount++ < writeLimit) return write();
       resolve(true);
       return new Promise(() => {});
     });
-    startDesignStore(mortalServices)
-      .then((store) => operation.run(store, mortalServices))
+    startDesignStore(interceptedServices)
+      .then((store) => operation.run(store, interceptedServices))
       .then(() => resolve(false), reject);
   });
   return { services, isKilled };

@@ -16,7 +16,7 @@ export function getNailLabels(page) {
 }
 
 /** Returns the lines that start at the centre of a dot. */
-export function getLeaders(page) {
+function getLeaders(page) {
   return page.lines.filter(({ from }) => page.dots.some(({ centre }) => measureDistance(from, centre) < SAME_POINT_MM));
 }
 

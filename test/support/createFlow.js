@@ -8,8 +8,3 @@ export async function openNewBoardSettings(services) {
   await pressControl('Next');
   return usedServices;
 }
-
-/** Returns the stored records of `type` ('design', 'pattern' or 'progress'). */
-export function listStoredRecords({ keyValueStore }, type) {
-  return [...keyValueStore.values].filter(([key]) => key.startsWith(`${type}:`)).map(([, json]) => JSON.parse(json));
-}

@@ -1,13 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createFakeServices } from '../fakes/services';
+import { mockAppState } from './appState';
 import { advanceTime, openDesign, pressControl, renderApp } from './renderApp';
 import { readStoredRecord, seedDesign, seedSettings } from './seedDesign';
 
 const INSTRUCTION_PATTERN = /^(Line \d+:|Tie the thread)/;
-
-const appStateListeners = new Set();
 
 export async function enterGuide() {
   await pressControl(/^(Start threading|Resume|Finished)/);
@@ -18,12 +16,7 @@ export async function enterGuide() {
  * `design` holds options of seedDesign; other options replace services. Resolves to the services.
  */
 export async function renderGuide({ progress = { currentLine: 10 }, design, settings, ...serviceOverrides } = {}) {
-  appStateListeners.clear();
-  AppState.addEventListener.mockImplementation((type, listener) => {
-    const registration = { type, listener };
-    appStateListeners.add(registration);
-    return { remove: () => appStateListeners.delete(registration) };
-  });
+  mockAppState();
   const services = createFakeServices(serviceOverrides);
   await seedDesign(services, { id: 'portrait', maxLines: 600, progress, ...design });
   await seedSettings(services, { hasSeenThreadingHelp: true, ...settings });
@@ -50,9 +43,4 @@ export async function tapGuide(delayMs = 250) {
 export async function pressVolumeKey({ volumeKeys }) {
   await act(async () => volumeKeys.pressKey());
   await advanceTime(250);
-}
-
-export async function emitAppStateEvent(eventType, state) {
-  const listeners = [...appStateListeners].filter(({ type }) => type === eventType);
-  await act(async () => listeners.forEach(({ listener }) => listener(state)));
 }

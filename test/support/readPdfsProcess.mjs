@@ -20,7 +20,7 @@ function createPageReader(page) {
     texts: [],
   };
   const state = { coordinates: [], isCurve: false };
-  const toPoint = (x, y) => ({ x: x * MM_PER_POINT, y: (heightPoints - y) * MM_PER_POINT });
+  const convertToPoint = (x, y) => ({ x: x * MM_PER_POINT, y: (heightPoints - y) * MM_PER_POINT });
 
   function clearPath() {
     Object.assign(state, { coordinates: [], isCurve: false });
@@ -29,13 +29,13 @@ function createPageReader(page) {
   function readLine() {
     const [x1, y1, x2, y2] = state.coordinates;
     const { widthMm, isDashed, rgb } = state;
-    return { from: toPoint(x1, y1), to: toPoint(x2, y2), widthMm, isDashed, rgb };
+    return { from: convertToPoint(x1, y1), to: convertToPoint(x2, y2), widthMm, isDashed, rgb };
   }
 
   function readCircle() {
     const xs = state.coordinates.filter((_, index) => index % 2 === 0);
     const ys = state.coordinates.filter((_, index) => index % 2 === 1);
-    const centre = toPoint((Math.min(...xs) + Math.max(...xs)) / 2, (Math.min(...ys) + Math.max(...ys)) / 2);
+    const centre = convertToPoint((Math.min(...xs) + Math.max(...xs)) / 2, (Math.min(...ys) + Math.max(...ys)) / 2);
     return { centre, radiusMm: ((Math.max(...xs) - Math.min(...xs)) / 2) * MM_PER_POINT };
   }
 
@@ -43,14 +43,19 @@ function createPageReader(page) {
     const [a, b, c, d, x, y] = state.textMatrix;
     const width = (glyphs.reduce((sum, glyph) => sum + glyph.width, 0) / 1000) * state.fontSize;
     const height = CAPITAL_HEIGHT_EM * state.fontSize;
-    const at = (u, v) => toPoint(x + a * u + c * v, y + b * u + d * v);
+    const transformTextPoint = (u, v) => convertToPoint(x + a * u + c * v, y + b * u + d * v);
     return {
       text: glyphs.map((glyph) => glyph.unicode).join(''),
       fontName: page.commonObjs.get(state.fontId).name,
       sizePoints: state.fontSize,
       isMirrored: a * d - b * c < 0,
-      corners: [at(0, 0), at(width, 0), at(width, height), at(0, height)],
-      centre: at(width / 2, height / 2),
+      corners: [
+        transformTextPoint(0, 0),
+        transformTextPoint(width, 0),
+        transformTextPoint(width, height),
+        transformTextPoint(0, height),
+      ],
+      centre: transformTextPoint(width / 2, height / 2),
     };
   }
 

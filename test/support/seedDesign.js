@@ -72,3 +72,8 @@ export async function seedSettings(services, settings) {
 export function readStoredRecord(services, key) {
   return JSON.parse(services.keyValueStore.values.get(key) ?? null);
 }
+
+/** Returns the stored records of `type` ('design', 'pattern' or 'progress'). */
+export function listStoredRecords({ keyValueStore }, type) {
+  return [...keyValueStore.values].filter(([key]) => key.startsWith(`${type}:`)).map(([, json]) => JSON.parse(json));
+}

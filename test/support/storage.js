@@ -40,8 +40,8 @@ export function failReads({ keyValueStore }, failingKey) {
 /** Makes writes of keys that start with `keyPrefix` reject, and returns a function that ends the failure. */
 export function failWrites({ keyValueStore }, keyPrefix, message = 'database or disk is full (code 13 SQLITE_FULL)') {
   const { setItem, removeItem } = keyValueStore;
-  const failFor = (write) => (key, value) =>
+  const createFailingWrite = (write) => (key, value) =>
     key.startsWith(keyPrefix) ? Promise.reject(new Error(message)) : write(key, value);
-  Object.assign(keyValueStore, { setItem: failFor(setItem), removeItem: failFor(removeItem) });
+  Object.assign(keyValueStore, { setItem: createFailingWrite(setItem), removeItem: createFailingWrite(removeItem) });
   return () => Object.assign(keyValueStore, { setItem, removeItem });
 }

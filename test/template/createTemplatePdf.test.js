@@ -114,14 +114,20 @@ describe('design names', () => {
     expect(getTemplate('Zoe\u0308\nand\tme').pages[0].texts[0].text).toBe('Zoë and me');
   });
 
-  it.each(LONG_NAMES)('fits %s within the overview and shortens it to the panel', (name) => {
-    const [overviewName, sheetName] = getTemplate(name).pages.map((page) =>
-      page.texts.find(({ text }) => text.startsWith(name.slice(0, 5))),
-    );
-    expect(overviewName.text).toBe(name);
-    expect(overviewName.corners[1].x).toBeLessThanOrEqual(195);
-    expect(sheetName.text).toMatch(/…$/);
-    expect(sheetName.corners[1].x - sheetName.corners[0].x).toBeLessThanOrEqual(90);
+  function findNameText(name, pageIndex) {
+    return getTemplate(name).pages[pageIndex].texts.find(({ text }) => text.startsWith(name.slice(0, 5)));
+  }
+
+  it.each(LONG_NAMES)('fits all of %s within the overview', (name) => {
+    const { text, corners } = findNameText(name, 0);
+    expect(text).toBe(name);
+    expect(corners[1].x).toBeLessThanOrEqual(195);
+  });
+
+  it.each(LONG_NAMES)("shortens %s to a sheet's panel", (name) => {
+    const { text, corners } = findNameText(name, 1);
+    expect(text).toMatch(/…$/);
+    expect(corners[1].x - corners[0].x).toBeLessThanOrEqual(90);
   });
 });
 

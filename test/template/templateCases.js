@@ -1,14 +1,8 @@
 import * as fc from 'fast-check';
 
-export const DESIGN = {
-  name: 'The General',
-  shape: 'round',
-  boardSizeMm: 500,
-  nailCount: 200,
-  threadMm: 0.5,
-  threadColour: 'black',
-  maxLines: 3000,
-};
+import { DEFAULT_BOARD } from '../../src/board/boardSettings';
+
+export const DESIGN = { name: 'The General', ...DEFAULT_BOARD };
 
 /** Any valid board, to a tenth of a millimetre, on either paper. */
 export const TEMPLATE_ARBITRARY = fc.record(

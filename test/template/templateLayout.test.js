@@ -4,13 +4,13 @@ import { drawSheet } from '../../src/template/drawSheet';
 import { layOutTemplate } from '../../src/template/templateLayout';
 import { DESIGN, TEMPLATE_ARBITRARY } from './templateCases';
 
-function layOut({ paper, ...board }) {
+function layOutBoard({ paper, ...board }) {
   return layOutTemplate({ ...DESIGN, ...board }, paper);
 }
 
 function assertForAllLayouts(check, numRuns) {
   fc.assert(
-    fc.property(fc.noBias(TEMPLATE_ARBITRARY), (testCase) => check(layOut(testCase))),
+    fc.property(fc.noBias(TEMPLATE_ARBITRARY), (testCase) => check(layOutBoard(testCase))),
     { seed: 11, numRuns },
   );
 }
@@ -35,16 +35,16 @@ it.each([
   ['square', 1200, 'A4', 20],
   ['round', 1200, 'Letter', 20],
 ])('takes a %s board of %d mm on %s to %d sheets', (shape, boardSizeMm, paper, expectedCount) => {
-  expect(layOut({ shape, boardSizeMm, nailCount: 200, paper }).sheets).toHaveLength(expectedCount);
+  expect(layOutBoard({ shape, boardSizeMm, nailCount: 200, paper }).sheets).toHaveLength(expectedCount);
 });
 
 it('leaves out the sheet in the middle of a 3 × 3 grid', () => {
-  const { sheets } = layOut({ shape: 'square', boardSizeMm: 550, nailCount: 200, paper: 'A4' });
+  const { sheets } = layOutBoard({ shape: 'square', boardSizeMm: 550, nailCount: 200, paper: 'A4' });
   expect(sheets.map(({ label }) => label)).toEqual(['A1', 'A2', 'A3', 'B1', 'B3', 'C1', 'C2', 'C3']);
 });
 
 it('says why a sheet without nails is printed', () => {
-  const layout = layOut({ shape: 'round', boardSizeMm: 911, nailCount: 60, paper: 'A4' });
+  const layout = layOutBoard({ shape: 'round', boardSizeMm: 911, nailCount: 60, paper: 'A4' });
   const pages = layout.sheets.map((sheet) => drawSheet(layout, sheet).shapes);
   const pagesWithoutDots = pages.filter((shapes) => !shapes.some(({ type }) => type === 'dot'));
   expect(pagesWithoutDots).not.toHaveLength(0);
@@ -61,11 +61,12 @@ it('never takes more sheets than the border of the grid has', () => {
   }, 200);
 });
 
-it('joins every sheet of a template with four or more to at least two others, unless it caps the circle', () => {
+it('joins every sheet of a template with four or more to at least two others, unless it is alone in its row or column', () => {
   assertForAllLayouts(({ sheets }) => {
     fc.pre(sheets.length >= 4);
-    const isCap = (sheet) => ['row', 'column'].some((key) => sheets.filter((s) => s[key] === sheet[key]).length === 1);
-    expect(sheets.filter((sheet) => !isCap(sheet) && countNeighbours(sheet, sheets) < 2)).toEqual([]);
+    const isAloneInRowOrColumn = (sheet) =>
+      ['row', 'column'].some((key) => sheets.filter((other) => other[key] === sheet[key]).length === 1);
+    expect(sheets.filter((sheet) => !isAloneInRowOrColumn(sheet) && countNeighbours(sheet, sheets) < 2)).toEqual([]);
   }, 200);
 });
 

@@ -37,15 +37,15 @@ const NailLayer = memo(function NailLayer({ drawing }) {
  */
 export function BoardPreview({ board, sequence, lineCount, highlightedLine = null, size }) {
   const drawing = useBoardDrawing(board);
-  const settledLineCount = lineCount - (lineCount % LINES_PER_PATH);
+  const completePathLineCount = lineCount - (lineCount % LINES_PER_PATH);
   return (
     <BoardSurface board={board} size={size} accessible role="img" aria-label="Board preview">
-      {splitLineRange({ start: 0, end: settledLineCount }, LINES_PER_LAYER).map((range) => (
+      {splitLineRange({ start: 0, end: completePathLineCount }, LINES_PER_LAYER).map((range) => (
         <ThreadLayer key={range.start} drawing={drawing} sequence={sequence} {...range} />
       ))}
       <NailLayer drawing={drawing} />
       <Layer drawing={drawing} testID="top-layer">
-        <ThreadPaths drawing={drawing} sequence={sequence} start={settledLineCount} end={lineCount} />
+        <ThreadPaths drawing={drawing} sequence={sequence} start={completePathLineCount} end={lineCount} />
         {highlightedLine !== null && <LineMarker drawing={drawing} sequence={sequence} lineNumber={highlightedLine} />}
       </Layer>
     </BoardSurface>

@@ -17,7 +17,7 @@ const PHOTO_SIZE = 72;
 
 /** `boardForm` comes from useBoardForm. */
 export function BoardFields({ boardForm, onEditCrop }) {
-  const { control, form, design, errors, units, betterColour, setField } = boardForm;
+  const { control, form, design, errors, units, suggestedColour, setField } = boardForm;
   const bindField = (name) => ({ control, name, error: errors[name], style: layout.fill, selectTextOnFocus: true });
 
   return (
@@ -55,7 +55,7 @@ export function BoardFields({ boardForm, onEditCrop }) {
       </View>
       <ThreadColourChoice
         threadColour={form.threadColour}
-        betterColour={betterColour}
+        suggestedColour={suggestedColour}
         onChange={(threadColour) => setField('threadColour', threadColour)}
       />
     </>

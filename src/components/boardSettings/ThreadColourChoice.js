@@ -12,15 +12,15 @@ const WARNINGS = {
   white: 'This photo is dark. White thread on a black board will suit it better.',
 };
 
-export function ThreadColourChoice({ threadColour, betterColour, onChange }) {
+export function ThreadColourChoice({ threadColour, suggestedColour, onChange }) {
   return (
     <>
       <SegmentedControl label="Thread colour" options={OPTIONS} value={threadColour} onChange={onChange} />
-      {betterColour && (
+      {suggestedColour && (
         <Notice
           tone="warning"
-          message={WARNINGS[betterColour]}
-          action={{ label: `Use ${betterColour}`, onPress: () => onChange(betterColour) }}
+          message={WARNINGS[suggestedColour]}
+          action={{ label: `Use ${suggestedColour}`, onPress: () => onChange(suggestedColour) }}
         />
       )}
     </>

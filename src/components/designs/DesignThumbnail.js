@@ -2,10 +2,8 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { useThumbnailUri } from '../../hooks/useThumbnailUri';
-import { BoardSurface } from '../board/BoardSurface';
+import { BoardSurface, PICTURE_FRACTION } from '../board/BoardSurface';
 import { CroppedPhoto } from '../photo/CroppedPhoto';
-
-const PICTURE_FRACTION = 0.94;
 
 function PatternImage({ design, size }) {
   const uri = useThumbnailUri(design);

@@ -4,12 +4,10 @@ import { describeBoard } from '../../board/describeBoard';
 import { useSettings } from '../../hooks/useSettings';
 import { colors, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
-import { BoardSurface } from '../board/BoardSurface';
+import { BoardSurface, PICTURE_FRACTION } from '../board/BoardSurface';
 import { FittedSquare } from '../FittedSquare';
 import { Message } from '../Message';
 import { CroppedPhoto } from '../photo/CroppedPhoto';
-
-const PHOTO_FRACTION = 0.94;
 
 /** The body of a screen whose design has no lines to show: its photo, the reason and its board. */
 export function MissingPattern({ design, title, text }) {
@@ -19,7 +17,7 @@ export function MissingPattern({ design, title, text }) {
       <FittedSquare minSize={120} style={styles.picture}>
         {(size) => (
           <BoardSurface board={design} size={size}>
-            <CroppedPhoto {...design} size={Math.round(size * PHOTO_FRACTION)} />
+            <CroppedPhoto {...design} size={Math.round(size * PICTURE_FRACTION)} />
           </BoardSurface>
         )}
       </FittedSquare>

@@ -1,6 +1,6 @@
 import { Button } from '../Button';
 
-function getLabel(lineNumber, lineCount) {
+function getContinueLabel(lineNumber, lineCount) {
   if (lineNumber === null) return 'Continue';
   return lineNumber > lineCount ? 'Finish' : `Continue from line ${lineNumber}`;
 }
@@ -9,7 +9,7 @@ function getLabel(lineNumber, lineCount) {
 export function ContinueButton({ lineNumber, lineCount, onMoveToLine }) {
   return (
     <Button
-      label={getLabel(lineNumber, lineCount)}
+      label={getContinueLabel(lineNumber, lineCount)}
       isDisabled={lineNumber === null}
       onPress={() => onMoveToLine(lineNumber)}
     />

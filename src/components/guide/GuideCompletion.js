@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { formatThreadLength } from '../../board/describePattern';
 import { roundNailCount } from '../../board/nailGeometry';
+import { useGoBack } from '../../hooks/useGoBack';
 import { colors, layout, radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { BoardPreview } from '../board/BoardPreview';
@@ -39,25 +40,20 @@ function getTieOffTips(lastNail) {
 }
 
 export function GuideCompletion({ design, pattern, isProgressUnsaved, onMoveBack, onRestart }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const boardSize = getBoardSize(useWindowDimensions());
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const { sequence, lineCount, threadLengthM } = pattern;
   const stats = [
     { value: lineCount, label: 'lines' },
-    { value: `${threadLengthM.toFixed(1)} m`, label: 'of thread' },
+    { value: formatThreadLength(threadLengthM), label: 'of thread' },
     { value: roundNailCount(design), label: 'nails' },
   ];
 
   const footer = (
     <View style={layout.row}>
       <Button label="Step back" icon="arrow-undo" variant="dark" onPress={onMoveBack} style={layout.fill} />
-      <Button
-        label="Done"
-        variant="accent"
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-        style={layout.fill}
-      />
+      <Button label="Done" variant="accent" onPress={goBack} style={layout.fill} />
     </View>
   );
 

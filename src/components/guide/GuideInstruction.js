@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { clamp } from '../../board/clamp';
 import { colors, maxFontScales, spacing } from '../../styles/theme';
 import { formatInstruction, formatSpokenInstruction, formatUpcomingNails } from '../../threading/instructions';
 import { AppText } from '../AppText';
@@ -18,7 +19,7 @@ export function GuideInstruction({ instruction, onPress }) {
         weight="medium"
         color={colors.onDark}
         isCentered
-        maxFontSizeMultiplier={Math.min(Math.max(fittedScale, 1), maxFontScales.control)}
+        maxFontSizeMultiplier={clamp(fittedScale, 1, maxFontScales.control)}
       >
         {formatInstruction(instruction)}
       </AppText>

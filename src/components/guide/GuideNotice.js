@@ -10,8 +10,8 @@ const NOTICES = {
   failed: { tone: 'warning', icon: 'volume-mute-outline', message: 'The voice stopped. Press Repeat to try again.' },
 };
 
-/** Shows the most serious problem only, since the guide has no room for two. */
-export function GuideNotice({ isProgressUnsaved, voiceProblem }) {
-  const problem = isProgressUnsaved ? 'unsaved' : voiceProblem;
-  return problem ? <Notice {...NOTICES[problem]} isCompact /> : null;
+/** Shows the most serious error only, since the guide has no room for two. */
+export function GuideNotice({ isProgressUnsaved, voiceError }) {
+  const errorType = isProgressUnsaved ? 'unsaved' : voiceError;
+  return errorType ? <Notice {...NOTICES[errorType]} isCompact /> : null;
 }

@@ -18,11 +18,7 @@ export function GuideProgress({ progress, lineCount }) {
           {formatTimeLeft(lineCount - threadedLineCount, progress.secondsPerLine)}
         </AppText>
       </View>
-      <ProgressBar
-        fraction={threadedLineCount / Math.max(lineCount, 1)}
-        color={colors.accent}
-        trackColor={colors.darkBorder}
-      />
+      <ProgressBar fraction={threadedLineCount / lineCount} color={colors.accent} trackColor={colors.darkBorder} />
     </View>
   );
 }

@@ -14,7 +14,8 @@ function describeLine({ lineNumber, fromNail, toNail }) {
 
 export function LineNumberSearch({ form: { control }, pattern: { sequence, lineCount }, onMoveToLine }) {
   const lineNumber = parseLineNumber(useWatch({ control, name: 'lineNumber' }), lineCount);
-  const validate = (text) => text === '' || parseLineNumber(text, lineCount) !== null || `Line 1–${lineCount}`;
+  const validateLineNumber = (text) =>
+    text === '' || parseLineNumber(text, lineCount) !== null || `Line 1–${lineCount}`;
   return (
     <>
       <AppText variant="small" color={colors.textMuted}>
@@ -23,7 +24,7 @@ export function LineNumberSearch({ form: { control }, pattern: { sequence, lineC
       <FormField
         control={control}
         name="lineNumber"
-        rules={{ validate }}
+        rules={{ validate: validateLineNumber }}
         label="Line number"
         suffix={`of ${lineCount}`}
         keyboardType="number-pad"

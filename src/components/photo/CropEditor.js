@@ -22,11 +22,13 @@ const ACTIONS = {
 };
 const ACCESSIBILITY_ACTIONS = Object.entries(ACTIONS).map(([name, { label }]) => ({ name, label }));
 
+function formatPercent(fraction) {
+  return `${Math.round(fraction * 100)}%`;
+}
+
 function describeCrop(crop, imageSize) {
-  const [zoom, across, down] = [getZoom(crop, imageSize), crop.x + crop.w / 2, crop.y + crop.h / 2].map((fraction) =>
-    Math.round(fraction * 100),
-  );
-  return `Zoom ${zoom}%, centred ${across}% across and ${down}% down`;
+  const centreText = `${formatPercent(crop.x + crop.w / 2)} across and ${formatPercent(crop.y + crop.h / 2)} down`;
+  return `Zoom ${formatPercent(getZoom(crop, imageSize))}, centred ${centreText}`;
 }
 
 /** Fills the free space with the photo under a mask of the board's shape, above the zoom buttons. */

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getDefaultCrop, getMaxZoom, getZoom, isLowDetailCrop } from '../../board/crop';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, layout, radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -24,10 +24,7 @@ export function CropZoomBar({ crop, imageSize, onZoomIn, onZoomOut }) {
   const canZoomOut = zoom > 1 + ZOOM_TOLERANCE;
   const canZoomIn = zoom < getMaxZoom(imageSize) - ZOOM_TOLERANCE;
   const warning = getWarning(crop, imageSize);
-
-  useEffect(() => {
-    if (warning) AccessibilityInfo.announceForAccessibility(warning);
-  }, [warning]);
+  useAnnouncement(warning);
 
   return (
     <View style={[layout.column, styles.bar]}>

@@ -56,8 +56,13 @@ export function SheetCloseUp({ templateLayout, sheetIndex, onSelect, onClose }) 
         >
           <View style={styles.body}>
             <FittedArea minHeight={MIN_PAGE_HEIGHT}>
-              {(space) => (
-                <ZoomableSheet key={sheet.label} templateLayout={templateLayout} sheet={sheet} space={space} />
+              {(availableSize) => (
+                <ZoomableSheet
+                  key={sheet.label}
+                  templateLayout={templateLayout}
+                  sheet={sheet}
+                  availableSize={availableSize}
+                />
               )}
             </FittedArea>
           </View>

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
+import { clamp } from '../../board/clamp';
 import { getNailGapMm } from '../../board/nailGeometry';
 import { colors, fonts, spacing, typography } from '../../styles/theme';
 import { findMapLabelPoint } from '../../template/assemblyMap';
-import { getBoxSize } from '../../template/boxes';
+import { fitBox, getBoxSize } from '../../template/boxes';
 import { describeSheetNails } from '../../template/describeSheet';
 import { isTenthNail } from '../../template/nailLabels';
 import { DIGIT_HEIGHT_EM } from '../../template/shapes';
 import { Touchable } from '../Touchable';
-import { fitBox, formatCirclesPath, formatViewBox } from '../svgGeometry';
+import { formatCirclesPath, formatViewBox } from '../svgGeometry';
 
 // In points on the screen.
 const SHEET_GAP = 2;
@@ -31,7 +32,7 @@ function getSheetFrame({ visibleBox }, gridBox, scale) {
 }
 
 function MapNails({ board, nails, scale }) {
-  const nailRadius = Math.min(MAX_NAIL_RADIUS, Math.max(MIN_NAIL_RADIUS, (getNailGapMm(board) * scale) / 4));
+  const nailRadius = clamp((getNailGapMm(board) * scale) / 4, MIN_NAIL_RADIUS, MAX_NAIL_RADIUS);
   const formatNails = (subset, radius) =>
     formatCirclesPath(subset.map(({ position }) => ({ centre: position, radiusMm: radius / scale })));
   const tenthNails = nails.filter(({ number }) => isTenthNail(number));
@@ -60,10 +61,10 @@ function MapLabel({ board, sheet, scale }) {
   );
 }
 
-/** The joined sheets with their nails, fitted into `space`. Pressing a sheet calls `onSelect` with its index. */
-export function TileMap({ templateLayout, space, onSelect }) {
+/** The joined sheets with their nails, fitted into `availableSize`. Pressing a sheet calls `onSelect` with its index. */
+export function TileMap({ templateLayout, availableSize, onSelect }) {
   const { board, nails, sheets, gridBox } = templateLayout;
-  const { scale, width, height } = fitBox(gridBox, space);
+  const { scale, width, height } = fitBox(gridBox, availableSize);
   return (
     <View style={{ width, height }}>
       {sheets.map((sheet, index) => (

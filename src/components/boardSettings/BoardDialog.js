@@ -1,6 +1,6 @@
 import { Dialog } from '../Dialog';
 
-function describeLoss({ design, progress }) {
+function describeProgressReset({ design, progress }) {
   const { lineCount } = design.patternSummary;
   const { currentLine, completed } = progress;
   const reachedText = completed
@@ -9,12 +9,12 @@ function describeLoss({ design, progress }) {
   return `${reachedText}. A new pattern won’t match your board, so your progress goes back to 0.`;
 }
 
-/** The dialog for the question that useBoardSubmit is asking, if any. */
-export function BoardQuestion({ entry, submit }) {
-  const { question, closeQuestion, discardChanges, regenerate, generateCopy } = submit;
-  if (!question) return null;
+/** Shows the dialog that useBoardSubmit asks for, if any. */
+export function BoardDialog({ entry, submit }) {
+  const { dialog, closeDialog, discardChanges, regeneratePattern, generateCopy } = submit;
+  if (!dialog) return null;
 
-  if (question.type === 'discard') {
+  if (dialog.type === 'discard') {
     const actions = [{ label: 'Discard', variant: 'danger', onPress: discardChanges }];
     return (
       <Dialog
@@ -22,7 +22,7 @@ export function BoardQuestion({ entry, submit }) {
         message="These board settings haven’t been saved."
         actions={actions}
         closeLabel="Keep editing"
-        onClose={closeQuestion}
+        onClose={closeDialog}
       />
     );
   }
@@ -31,17 +31,19 @@ export function BoardQuestion({ entry, submit }) {
   const actions = hasProgress
     ? [
         { label: 'Keep this one and make a copy', onPress: generateCopy },
-        { label: 'Regenerate and reset progress', variant: 'secondaryDanger', onPress: regenerate },
+        { label: 'Regenerate and reset progress', variant: 'secondaryDanger', onPress: regeneratePattern },
       ]
-    : [{ label: 'Regenerate', onPress: regenerate }];
+    : [{ label: 'Regenerate', onPress: regeneratePattern }];
   return (
     <Dialog
       title="Replace this pattern?"
       message={
-        hasProgress ? describeLoss(entry) : 'The new settings need a new pattern, which replaces the current one.'
+        hasProgress
+          ? describeProgressReset(entry)
+          : 'The new settings need a new pattern, which replaces the current one.'
       }
       actions={actions}
-      onClose={closeQuestion}
+      onClose={closeDialog}
     />
   );
 }

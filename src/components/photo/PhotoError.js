@@ -1,9 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Message } from '../Message';
 
-const PROBLEMS = {
+const ERROR_MESSAGES = {
   libraryDenied: {
     icon: 'images-outline',
     title: 'Photo access is off',
@@ -36,13 +34,10 @@ const PROBLEMS = {
   },
 };
 
-/** Says why there is no photo and what to do next. `problem` is a key of PROBLEMS. */
-export function PhotoProblem({ problem, style }) {
-  const { icon, title, text } = PROBLEMS[problem];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${text}`);
-  }, [title, text]);
+/** Says why there is no photo and what to do next. `errorType` is a key of ERROR_MESSAGES. */
+export function PhotoError({ errorType, style }) {
+  const { icon, title, text } = ERROR_MESSAGES[errorType];
+  useAnnouncement(`${title}. ${text}`);
 
   return <Message icon={icon} title={title} text={text} style={style} />;
 }
