@@ -90,6 +90,17 @@ it('does not cancel the generation with the second tap on Generate', async () =>
   assert.equal(await page.getByText('Cancelled').count(), 0);
 });
 
+it('closes a sheet with a tap outside it', async () => {
+  const page = await preview.openApp({ seed: await createSeed({ designs: [{}] }) });
+  await openDesign(page);
+  await pressControl(page, 'Start threading');
+  await waitForText(page, 'How to thread');
+
+  await page.mouse.click(195, 120);
+
+  await assert.doesNotReject(page.getByText('How to thread').waitFor({ state: 'detached' }));
+});
+
 it('resumes at the same line after a restart', async () => {
   const seed = await createSeed({
     designs: [{ progress: { currentLine: 1199 } }],

@@ -1,4 +1,4 @@
-// The app ignores a press that follows a press on another control within 300 ms.
+// The app ignores a press that follows another within 300 ms.
 const PRESS_INTERVAL_MS = 320;
 
 /** Presses the control whose accessibility label or text is `name`, a string or a RegExp. */

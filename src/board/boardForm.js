@@ -5,8 +5,12 @@ import { convertFromMm, convertToMm } from './units';
 
 export const SIZE_LABELS = { round: 'Diameter', square: 'Side' };
 
+// Anything but white space and zero-width characters.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u200b-\u200f\u2060]/;
+
 function parseSize(text, units) {
-  const size = parseDecimal(text);
+  // In mm, "1,000" can only mean a thousand.
+  const size = (units === 'mm' ? parseInteger(text) : null) ?? parseDecimal(text);
   return size === null ? null : convertToMm(size, units);
 }
 
@@ -35,8 +39,8 @@ export function normaliseName(text) {
 
 /** Returns the maker's message for an invalid name, or undefined. The length counts code points. */
 export function getNameError(text) {
-  const length = [...normaliseName(text)].length;
-  return length >= 1 && length <= MAX_NAME_LENGTH ? undefined : `Name 1–${MAX_NAME_LENGTH} characters`;
+  const isValid = VISIBLE_CHARACTER_PATTERN.test(text) && [...normaliseName(text)].length <= MAX_NAME_LENGTH;
+  return isValid ? undefined : `Name 1–${MAX_NAME_LENGTH} characters`;
 }
 
 export function getCopyName(name) {

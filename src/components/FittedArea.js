@@ -5,7 +5,7 @@ import { layout } from '../styles/theme';
 
 /** Takes the free space of a column, at least `minHeight`, and centres `children({ width, height })` in it. */
 export function FittedArea({ minHeight = 0, style, children }) {
-  const [availableSize, setAvailableSize] = useState({ width: minHeight, height: minHeight });
+  const [availableSize, setAvailableSize] = useState(null);
 
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
@@ -15,11 +15,14 @@ export function FittedArea({ minHeight = 0, style, children }) {
 
   return (
     <View onLayout={handleLayout} style={[styles.area, { minHeight }, style]}>
-      <View style={[StyleSheet.absoluteFill, layout.centered]}>{children(availableSize)}</View>
+      <View style={[StyleSheet.absoluteFill, layout.centered, !availableSize && styles.unmeasured]}>
+        {children(availableSize ?? { width: minHeight, height: minHeight })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   area: { flexGrow: 1, alignSelf: 'stretch' },
+  unmeasured: { opacity: 0 },
 });

@@ -5,12 +5,14 @@ import { colors, layout, radii, spacing } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Touchable } from './Touchable';
 
 /** A bottom sheet, shown while it is mounted. iOS presents one modal at a time: change its content, do not swap it. */
 export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose} style={styles.anchor}>
+      <Touchable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View style={[layout.column, styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
         <View style={[layout.row, styles.titleRow]}>
           <AppText role="heading" variant="title" isCompact style={layout.fill}>

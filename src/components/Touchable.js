@@ -5,26 +5,27 @@ import { layout } from '../styles/theme';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
+// Shared by all controls, because a first tap often puts another one under the finger: Generate becomes Cancel.
 let lastPress = { controlId: null, timeStampMs: -Infinity };
 
-/**
- * Records a press, and returns whether it is the second half of a double tap on another control. The first half
- * often puts a new control under the finger: Generate becomes Cancel, and Next becomes Generate.
- */
-function isTapThrough(controlId, timeStampMs) {
-  const intervalMs = timeStampMs - lastPress.timeStampMs;
-  if (intervalMs >= 0 && intervalMs < DOUBLE_TAP_INTERVAL_MS && controlId !== lastPress.controlId) return true;
+/** Returns whether a press counts, and records it if so. The second half of a double tap does not. */
+function acceptPress({ controlId, timeStampMs, isRepeatable }) {
+  const isDoubleTap = Math.abs(timeStampMs - lastPress.timeStampMs) < DOUBLE_TAP_INTERVAL_MS;
+  const isRepeat = isRepeatable && controlId === lastPress.controlId;
+  if (isDoubleTap && !isRepeat) return false;
   lastPress = { controlId, timeStampMs };
-  return false;
+  return true;
 }
 
-/** The base of every control: a button role, a pressed state, and an `onPress` that takes no argument. */
-export function Touchable({ style, role = 'button', onPress, ...props }) {
+/**
+ * The base of every control: a button role, a pressed state, and an `onPress` that takes no argument.
+ * A double tap counts once, except on a control that `isRepeatable`, such as a stepper.
+ */
+export function Touchable({ style, role = 'button', isRepeatable = false, onPress, ...props }) {
   const controlId = useId();
 
   function handlePress(event) {
-    if (event && isTapThrough(controlId, event.timeStamp)) return;
-    onPress();
+    if (!event || acceptPress({ controlId, timeStampMs: event.timeStamp, isRepeatable })) onPress();
   }
 
   return (

@@ -4,6 +4,8 @@
 export const IMAGE_SIZE = 500;
 
 const BYTES_PER_PIXEL = 4;
+// A cut-out's ground is bare board in either colour, so its brightness says nothing: a dark logo suits black thread.
+const MIN_OPAQUE_FRACTION = 0.9;
 const MIN_BRIGHTNESS_FOR_BLACK_THREAD = 0.6;
 const MAX_BRIGHTNESS_FOR_WHITE_THREAD = 0.4;
 // An odd stride does not lock on to two-pixel patterns, and 10,000 samples fix a mean to about 0.005.
@@ -28,12 +30,13 @@ export function getLuminance(pixels, threadColour) {
   return new Uint8Array(luminance.buffer);
 }
 
-/** Returns the alpha-weighted mean brightness, 0–1, inside `shape`, or null if every sample is transparent. */
+/** Returns the alpha-weighted mean brightness, 0–1, inside `shape`, or null for a cut-out. */
 function getMeanBrightness(pixels, shape) {
   const radius = IMAGE_SIZE / 2;
   const firstSample = Math.floor(BRIGHTNESS_SAMPLE_STRIDE / 2);
   let lumaSum = 0;
   let alphaSum = 0;
+  let sampleCount = 0;
   for (let y = firstSample; y < IMAGE_SIZE; y += BRIGHTNESS_SAMPLE_STRIDE) {
     const halfWidth = shape === 'round' ? Math.sqrt(radius ** 2 - (y + 0.5 - radius) ** 2) : radius;
     for (let x = Math.round(radius - halfWidth) + firstSample; x < radius + halfWidth; x += BRIGHTNESS_SAMPLE_STRIDE) {
@@ -41,10 +44,12 @@ function getMeanBrightness(pixels, shape) {
       const alpha = pixels[offset + 3];
       lumaSum += alpha * (299 * pixels[offset] + 587 * pixels[offset + 1] + 114 * pixels[offset + 2]);
       alphaSum += alpha;
+      sampleCount++;
     }
   }
+  if (alphaSum < MIN_OPAQUE_FRACTION * 255 * sampleCount) return null;
   // The sums are integers, so a brightness exactly at a threshold compares equal to it.
-  return alphaSum === 0 ? null : lumaSum / (alphaSum * 1000 * 255);
+  return lumaSum / (alphaSum * 1000 * 255);
 }
 
 /** Returns 'black' for a bright photo, 'white' for a dark one, and null when either thread suits it. */

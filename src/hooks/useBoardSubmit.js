@@ -19,6 +19,8 @@ export function useBoardSubmit({ design, isDirty }, entry) {
   const isSavedRef = useRef(false);
   const isStale = Boolean(entry) && isPatternStale(entry.design, design);
   const hasPattern = entry?.design.status === 'ready';
+  // Also true of a design whose pattern is unreadable: Retry can still bring back its progress.
+  const hasLines = entry?.design.patternSummary?.lineCount > 0;
 
   usePreventRemove(isDirty || isStale || isRunning, ({ data: { action } }) => {
     if (isSavedRef.current) navigation.dispatch(action);
@@ -44,7 +46,7 @@ export function useBoardSubmit({ design, isDirty }, entry) {
     if (!entry) saveAndOpen('Generating', () => store.createDesign(design));
     else if (!isStale)
       saveAndOpen(hasPattern ? 'DesignDetail' : 'Generating', () => store.renameDesign(design.id, design.name));
-    else if (hasPattern && entry.design.patternSummary.lineCount > 0) setDialog({ type: 'regenerate' });
+    else if (hasLines) setDialog({ type: 'regenerate' });
     else regeneratePattern();
   }
 

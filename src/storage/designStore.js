@@ -33,11 +33,9 @@ export function createDesignStore({ keyValueStore, files, createId }) {
   async function readEntry(designId, hasPatternKey) {
     const design = await repository.readDesign(designId);
     if (design?.id !== designId) return null;
-    if (design.status === 'draft') return createEntry(design);
     const isReady = design.status === 'ready' && design.patternSummary && hasPatternKey;
-    return isReady
-      ? createEntry(design, await repository.readProgress(design))
-      : createEntry({ ...design, status: 'failed' });
+    const status = isReady || design.status === 'draft' ? design.status : 'failed';
+    return createEntry({ ...design, status }, design.patternSummary && (await repository.readProgress(design)));
   }
 
   /** Reads the designs that are not in memory yet, without their patterns. */

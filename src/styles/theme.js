@@ -19,6 +19,8 @@ export const colors = {
   scrim: 'rgba(12, 10, 14, 0.6)',
   lightBoard: '#FFFDF9',
   darkBoard: '#17141A',
+  // Behind a photo, where a white and a black cut-out must both show.
+  photoGround: '#BDB5C4',
   nail: '#B08D57',
   darkBackground: '#2A2430',
   darkSurface: '#3C3545',

@@ -23,6 +23,7 @@ describe('parseBoardForm', () => {
     ['maxLines', '6 000', 6000],
     ['boardSizeMm', '457,2', 457.2],
     ['boardSizeMm', '1200', 1200],
+    ['boardSizeMm', '1,000', 1000],
     ['name', '  Grandma   Ann ', 'Grandma Ann'],
   ])('reads %s %j as %j', (field, text, expected) => {
     expect(parseChanges({ [field]: text }).values[field]).toBe(expected);
@@ -41,6 +42,7 @@ describe('parseBoardForm', () => {
     ['threadMm', '0.2.5', 'Thread thickness 0.1–2 mm'],
     ['maxLines', '12abc', 'Max lines 500–6000'],
     ['maxLines', '600,5', 'Max lines 500–6000'],
+    ['name', '\u200b', 'Name 1–60 characters'],
     ['name', '   ', 'Name 1–60 characters'],
     ['name', 'x'.repeat(61), 'Name 1–60 characters'],
   ])('rejects %s %j with "%s"', (field, text, expected) => {

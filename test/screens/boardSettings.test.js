@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createGreyPixels } from '../fakes/photos';
 import { createFakeServices } from '../fakes/services';
 import { openNewBoardSettings } from '../support/createFlow';
-import { advanceTime, openDesign, pressControl, renderAppWithDesign, typeText } from '../support/renderApp';
+import { advanceTime, openDesign, pressControl, renderAppWithDesign, restartApp, typeText } from '../support/renderApp';
 import { createTestPattern, listStoredRecords, seedSettings } from '../support/seedDesign';
 import { failWrites } from '../support/storage';
 
@@ -137,6 +137,19 @@ describe('editing', () => {
     await pressControl('Generate');
 
     expect(screen.getByText(/You have reached line 120 of 500/)).toBeOnTheScreen();
+  });
+
+  it('asks before resetting the progress of a design whose pattern is lost', async () => {
+    const services = await renderAppWithDesign({ id: 'a', progress: { currentLine: 120 } });
+    services.keyValueStore.values.delete('pattern:a');
+    await restartApp(services);
+    await openDesign();
+    await pressControl('Edit settings');
+    await typeText('Nails', '120');
+
+    await pressControl('Generate');
+
+    expect(screen.getByText(/You have reached line 120 of 3000/)).toBeOnTheScreen();
   });
 
   it('generates a copy and leaves the original unchanged', async () => {

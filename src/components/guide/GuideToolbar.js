@@ -37,6 +37,7 @@ export function GuideToolbar({ canMoveBack, isHandsFree, onMoveBack, onRepeat, o
       <ToolbarButton
         icon="arrow-undo"
         label="Back"
+        isRepeatable
         accessibilityHint="Goes to the previous line"
         isDisabled={!canMoveBack}
         onPress={onMoveBack}

@@ -14,6 +14,7 @@ function IntervalButton({ icon, label, seconds }) {
   const isInRange = seconds >= HANDS_FREE_SECONDS.min && seconds <= HANDS_FREE_SECONDS.max;
   return (
     <IconButton
+      isRepeatable
       icon={icon}
       label={label}
       color={isInRange ? colors.onDark : colors.textMuted}

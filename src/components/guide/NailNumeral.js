@@ -26,6 +26,7 @@ export function NailNumeral({ nail, onPress }) {
 
   return (
     <Touchable
+      isRepeatable
       aria-label="Next line"
       onPress={onPress}
       onLayout={handleLayout}

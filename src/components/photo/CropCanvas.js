@@ -47,5 +47,5 @@ export function CropCanvas({ uri, imageSize, crop, shape, stageSize, frameSize, 
 
 const styles = StyleSheet.create({
   // Transparent areas of the photo show as bare board.
-  image: { width: '100%', height: '100%', backgroundColor: colors.lightBoard },
+  image: { width: '100%', height: '100%', backgroundColor: colors.photoGround },
 });

@@ -15,7 +15,9 @@ function getWarning(crop, imageSize) {
 }
 
 function ZoomButton({ isEnabled, ...props }) {
-  return <IconButton disabled={!isEnabled} style={[styles.button, !isEnabled && styles.disabled]} {...props} />;
+  return (
+    <IconButton isRepeatable disabled={!isEnabled} style={[styles.button, !isEnabled && styles.disabled]} {...props} />
+  );
 }
 
 /** The zoom buttons around a hint. The low-detail warning replaces the hint, so that the photo does not move. */

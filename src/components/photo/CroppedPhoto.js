@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getImageLayout } from '../../board/crop';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { colors } from '../../styles/theme';
 import { CORNER_FRACTIONS } from '../board/BoardSurface';
 
 /** Shows the part of a stored photo that `crop` selects, `size` points wide, in the board's shape. */
@@ -28,6 +29,6 @@ export function CroppedPhoto({ sourceImagePath, crop, shape, size }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  frame: { overflow: 'hidden', backgroundColor: colors.photoGround },
   image: { position: 'absolute' },
 });

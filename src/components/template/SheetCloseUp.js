@@ -16,6 +16,7 @@ function SheetPager({ templateLayout, sheetIndex, onSelect }) {
   const renderStepButton = (step, icon, label) =>
     sheets.length > 1 && (
       <IconButton
+        isRepeatable
         icon={icon}
         label={label}
         onPress={() => onSelect((sheetIndex + step + sheets.length) % sheets.length)}
