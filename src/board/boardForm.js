@@ -9,9 +9,11 @@ export const SIZE_LABELS = { round: 'Diameter', square: 'Side' };
 const VISIBLE_CHARACTER_PATTERN = /[^\s\u200b-\u200f\u2060]/;
 
 function parseSize(text, units) {
-  // In mm, "1,000" can only mean a thousand.
-  const size = (units === 'mm' ? parseInteger(text) : null) ?? parseDecimal(text);
-  return size === null ? null : convertToMm(size, units);
+  const size = parseDecimal(text);
+  if (size === null) return null;
+  // "1,000" as a decimal is far below any board, so there the separator groups thousands.
+  const isGrouped = units === 'mm' && size < BOARD_LIMITS.boardSizeMm.min;
+  return isGrouped ? parseInteger(text) : convertToMm(size, units);
 }
 
 const PARSERS = { boardSizeMm: parseSize, nailCount: parseInteger, threadMm: parseDecimal, maxLines: parseInteger };
