@@ -4,6 +4,7 @@ import { after, before, it } from 'node:test';
 
 import sharp from 'sharp';
 
+import { getMean } from '../bench/statistics.mjs';
 import { openDesign, openSampleBoardSettings, pressControl, typeText, waitForText } from './support/actions.mjs';
 import { pickFile } from './support/photos.mjs';
 import { startPreview } from './support/preview.mjs';
@@ -33,7 +34,6 @@ async function readCentre(image) {
 }
 
 function getCorrelation(first, second) {
-  const getMean = (values) => values.reduce((sum, value) => sum + value) / values.length;
   const getCovariance = (a, b) => getMean(a.map((value, index) => value * b[index])) - getMean(a) * getMean(b);
   return getCovariance(first, second) / Math.sqrt(getCovariance(first, first) * getCovariance(second, second));
 }

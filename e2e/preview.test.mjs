@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import { BOARDS } from '../bench/boards.mjs';
 import { renderBoard } from '../bench/ssim.mjs';
+import { getMean } from '../bench/statistics.mjs';
 import { DEFAULT_BOARD } from '../src/board/boardSettings.js';
 import { openDesign } from './support/actions.mjs';
 import { startPreview } from './support/preview.mjs';
@@ -43,7 +44,7 @@ function getMeanInCircle(values, sidePx, radius) {
     (_, index) =>
       Math.hypot(convertToUnitRange(index % sidePx), convertToUnitRange(Math.floor(index / sidePx))) < radius,
   );
-  return inside.reduce((sum, value) => sum + value, 0) / inside.length;
+  return getMean(inside);
 }
 
 async function measurePreviewBrightness(board, deviceScaleFactor) {

@@ -2,8 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
-import { createBox, fitBox } from '../template/boxes';
-import { formatViewBox } from './svgGeometry';
+import { createBox, fitBox, formatViewBox } from '../template/boxes';
 
 const MAX_ZOOM = 4;
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { getNailGapMm, getNailPositions } from '../board/nailGeometry';
 import { formatNailPoints, getPreviewStrokeWidthMm } from '../board/threadPaths';
 import { boardColors } from '../styles/theme';
-import { createBox } from '../template/boxes';
+import { createBox, formatViewBox } from '../template/boxes';
 
 // A margin outside the board's edge, so that a marker on a nail is not clipped.
 const MARGIN_FRACTION = 0.025;
@@ -17,15 +17,16 @@ export function useBoardDrawing({ shape, boardSizeMm, nailCount, threadMm, threa
     const nailPositions = getNailPositions(board);
     const marginMm = boardSizeMm * MARGIN_FRACTION;
     const extentMm = boardSizeMm + 2 * marginMm;
+    const box = createBox(-marginMm, -marginMm, extentMm, extentMm);
     return {
       nailPositions,
       nailPoints: formatNailPoints(nailPositions),
       nailDiameterMm: Math.min(boardSizeMm * NAIL_DIAMETER_FRACTION, getNailGapMm(board) * 0.6),
       strokeColor: boardColors[threadColour].thread,
       strokeWidthMm: getPreviewStrokeWidthMm(board, lineCount),
-      box: createBox(-marginMm, -marginMm, extentMm, extentMm),
+      box,
       extentMm,
-      viewBox: `${-marginMm} ${-marginMm} ${extentMm} ${extentMm}`,
+      viewBox: formatViewBox(box),
     };
   }, [shape, boardSizeMm, nailCount, threadMm, threadColour, lineCount]);
 }

@@ -1,3 +1,5 @@
+import { createListeners } from './listeners';
+
 /** The progress of a design that has no progress record. */
 export const INITIAL_PROGRESS = { currentLine: 0, completed: false, lastOpenedAt: null, secondsPerLine: null };
 
@@ -20,19 +22,16 @@ function compareByLastUse(first, second) {
 /** An observable collection of entries. The list is sorted on demand, so an update costs the same at any count. */
 export function createDesignEntries() {
   const entriesById = new Map();
-  const listeners = new Set();
+  const listeners = createListeners();
   let sortedEntries = null;
 
   function notifyListeners() {
     sortedEntries = null;
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     get: (designId) => entriesById.get(designId),
     list() {
       sortedEntries ??= [...entriesById.values()].sort(compareByLastUse);

@@ -8,6 +8,10 @@ import { DESIGNS_DIRECTORY, getDesignDirectory, getThumbnailDirectory, getThumbn
  * no longer refers to is removed after it. A failed removal is ignored: the data is unreferenced by then.
  */
 export function createDesignRepository({ records, files }) {
+  function writeDesign(design) {
+    return records.design.write(design, design.id);
+  }
+
   async function updateIndex(keys) {
     const designIds = records.design.findIds(keys).sort();
     const index = await records.index.read();
@@ -70,16 +74,16 @@ export function createDesignRepository({ records, files }) {
     },
 
     async insertDesign(design) {
-      await records.design.write(design, design.id);
+      await writeDesign(design);
       // The next start repairs an index that could not be written.
       await Promise.allSettled([refreshIndex()]);
     },
 
-    writeDesign: (design) => records.design.write(design, design.id),
+    writeDesign,
 
     /** Writes `design`, which has no patternSummary, and removes the pattern and progress that it had. */
     async resetDesign(design) {
-      await records.design.write(design, design.id);
+      await writeDesign(design);
       await Promise.allSettled([
         records.progress.remove(design.id),
         records.pattern.remove(design.id),
@@ -90,7 +94,7 @@ export function createDesignRepository({ records, files }) {
     async writePattern({ design, pattern, thumbnailPng }) {
       await records.pattern.write(pattern, design.id);
       await files.writeFile(getThumbnailPath(design.id, design.patternSummary.checksum), thumbnailPng);
-      await records.design.write(design, design.id);
+      await writeDesign(design);
     },
 
     writeProgress: ({ id, patternSummary }, progress) =>

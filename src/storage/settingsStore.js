@@ -1,3 +1,4 @@
+import { createListeners } from './listeners';
 import { createRecords } from './records';
 import { DEFAULT_SETTINGS } from './schemas';
 import { createTaskQueue } from './taskQueue';
@@ -6,12 +7,12 @@ import { createTaskQueue } from './taskQueue';
 export function createSettingsStore({ keyValueStore }) {
   const records = createRecords(keyValueStore);
   const enqueue = createTaskQueue();
-  const listeners = new Set();
+  const listeners = createListeners();
   let state = { settings: DEFAULT_SETTINGS, isLoaded: false, isUnsaved: false };
 
   function setState(changes) {
     state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   async function writeSettings() {
@@ -24,10 +25,7 @@ export function createSettingsStore({ keyValueStore }) {
   }
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     getState: () => state,
     async loadSettings() {
       setState({ settings: (await records.settings.read()) ?? DEFAULT_SETTINGS, isLoaded: true });

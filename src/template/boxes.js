@@ -16,6 +16,12 @@ export function getBoxSize(box) {
   return { width: box.right - box.left, height: box.bottom - box.top };
 }
 
+/** Returns `box` as the value of an SVG `viewBox`. */
+export function formatViewBox(box) {
+  const { width, height } = getBoxSize(box);
+  return `${box.left} ${box.top} ${width} ${height}`;
+}
+
 /** Returns `box` with every edge moved outwards by `distance`, or inwards if it is negative. */
 export function expandBox({ left, top, right, bottom }, distance) {
   return { left: left - distance, top: top - distance, right: right + distance, bottom: bottom + distance };

@@ -3,7 +3,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 
 import { colors } from '../../styles/theme';
 import { BLACK, STROKE_WIDTH_MM } from '../../template/shapes';
-import { formatCirclesPath } from '../svgGeometry';
+import { formatCirclesPath } from './circlesPath';
 
 // Font engines round the metrics of a 2-unit font, so text is set larger and scaled down.
 const FONT_SCALE = 10;

@@ -5,12 +5,12 @@ import { clamp } from '../../board/clamp';
 import { getNailGapMm } from '../../board/nailGeometry';
 import { colors, fonts, spacing, typography } from '../../styles/theme';
 import { findMapLabelPoint } from '../../template/assemblyMap';
-import { fitBox, getBoxSize } from '../../template/boxes';
+import { fitBox, formatViewBox, getBoxSize } from '../../template/boxes';
 import { describeSheetNails } from '../../template/describeSheet';
 import { isTenthNail } from '../../template/nailLabels';
 import { DIGIT_HEIGHT_EM } from '../../template/shapes';
 import { Touchable } from '../Touchable';
-import { formatCirclesPath, formatViewBox } from '../svgGeometry';
+import { formatCirclesPath } from './circlesPath';
 
 // In points on the screen.
 const SHEET_GAP = 2;

@@ -1,10 +1,3 @@
-import { getBoxSize } from '../template/boxes';
-
-export function formatViewBox(box) {
-  const { width, height } = getBoxSize(box);
-  return `${box.left} ${box.top} ${width} ${height}`;
-}
-
 /** Returns the path data of circles, each `{ centre, radiusMm }`. One Path is much cheaper than a view per circle. */
 export function formatCirclesPath(circles) {
   return circles
