@@ -32,6 +32,7 @@ export const SCENARIOS = [
   createDetailScenario('failed', { status: 'failed' }),
   {
     name: 'detail',
+    isOnAllDevices: true,
     designs: [{}],
     async run(page, capture) {
       await openDesign(page);

@@ -4,6 +4,9 @@ import { openDesign, pressControl, waitForText } from '../support/actions.mjs';
 import { dragPhoto, pickFile, zoomIn } from '../support/photos.mjs';
 
 const CROP_HINT = 'Pinch and drag';
+const CUT_OUT_SVG = `<svg width="600" height="600">
+  <circle cx="200" cy="300" r="110" fill="white"/><circle cx="400" cy="300" r="110" fill="black"/>
+</svg>`;
 
 /** Returns a scenario that picks the cat, mirrored out to `width` x `height`, and captures Crop. */
 function createCropScenario(stateName, width, height) {
@@ -44,6 +47,16 @@ export const SCENARIOS = [
       await capture('library-denied');
       await pressControl(page, 'Take a photo');
       await capture('camera-denied');
+    },
+  },
+  {
+    name: 'crop',
+    async run(page, capture) {
+      await pickFile(page, await sharp(Buffer.from(CUT_OUT_SVG)).png().toBuffer(), 'image/png');
+      await waitForText(page, CROP_HINT);
+      await capture('transparent');
+      await pressControl(page, 'Next');
+      await capture('transparent-board-settings');
     },
   },
   createImportScenario('importing', 'Preparing', ({ photos }) => (photos.importPhoto = () => new Promise(() => {}))),
