@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import { SHAPE_OPTIONS } from '../board/describeBoard';
 import { Button } from '../components/Button';
@@ -15,7 +16,8 @@ const MIN_HEIGHT_FOR_STEPS = 640;
 export function CropScreen({ route }) {
   const { sourceImagePath, sourceImageSize, isEditing } = route.params;
   const { crop, setCrop, shape, setShape, confirmCrop } = useCrop(route.params);
-  const shouldShowSteps = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS;
+  // Read once: steps that followed a window resize would move the mask a second time, one render later.
+  const [shouldShowSteps] = useState(() => Dimensions.get('window').height >= MIN_HEIGHT_FOR_STEPS);
 
   return (
     <Screen
