@@ -50,6 +50,15 @@ export const SCENARIOS = [
     },
   },
   {
+    name: 'photo',
+    isOnAllDevices: true,
+    prepare: (services) => (services.photos.getPendingPhoto = () => Promise.reject(new Error('Failed to read a file'))),
+    async run(page, capture) {
+      await waitForText(page, 'Your photo didn’t come through');
+      await capture('not-recovered');
+    },
+  },
+  {
     name: 'crop',
     async run(page, capture) {
       await pickFile(page, await sharp(Buffer.from(CUT_OUT_SVG)).png().toBuffer(), 'image/png');

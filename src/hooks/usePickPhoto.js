@@ -20,8 +20,11 @@ function getErrorType(error) {
   return isStorageFullError(error) ? 'storageFull' : (ERROR_TYPES_BY_CODE[error.code] ?? 'unreadable');
 }
 
-/** Picks and imports a photo, then opens Crop. With `isSample` or `recoveredPhoto`, the import starts at once. */
-export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
+/**
+ * Picks and imports a photo, then opens Crop. With `isSample` or `recoveredPhoto`, the import starts at once.
+ * With `hasRecoveryFailed`, `errorType` is 'notRecovered' until the next pick.
+ */
+export function usePickPhoto({ isSample = false, recoveredPhoto = null, hasRecoveryFailed = false } = {}) {
   const { photos } = useServices();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -70,11 +73,17 @@ export function usePickPhoto({ isSample = false, recoveredPhoto = null } = {}) {
 
   useEffect(() => importInitialPhoto(), []);
 
+  function getDisplayedErrorType() {
+    if (error) return getErrorType(error);
+    if (hasRecoveryFailed && activeSource === null) return 'notRecovered';
+    return ERROR_TYPES_BY_DENIED_SOURCE[deniedSource];
+  }
+
   return {
     isImporting,
     deniedSource,
     busySource: isRunning ? activeSource : null,
-    errorType: error ? getErrorType(error) : ERROR_TYPES_BY_DENIED_SOURCE[deniedSource],
+    errorType: getDisplayedErrorType(),
     pickPhoto,
     openSystemSettings: photos.openSystemSettings,
   };

@@ -13,12 +13,20 @@ export function useRecoveredPhoto() {
 
   useEffect(() => {
     async function recoverPhoto() {
-      const recoveredPhoto = await photos.getPendingPhoto();
-      if (recoveredPhoto) navigation.navigate('PickPhoto', { recoveredPhoto });
-      else await photos.clearCache();
+      try {
+        const recoveredPhoto = await photos.getPendingPhoto();
+        if (recoveredPhoto) {
+          navigation.navigate('PickPhoto', { recoveredPhoto });
+          return;
+        }
+      } catch {
+        // The picker rejects only when it holds a result that it cannot read.
+        navigation.navigate('PickPhoto', { hasRecoveryFailed: true });
+      }
+      // The next import or start-up clears the cache again, so a failure here is not reported.
+      await Promise.allSettled([photos.clearCache()]);
     }
 
-    // The user has asked for nothing yet, and the next import or start-up clears the cache again.
-    recoverPhoto().catch(() => {});
+    recoverPhoto();
   }, [navigation, photos]);
 }

@@ -213,10 +213,32 @@ describe('at start-up', () => {
     await renderApp(services);
     expect(photos.clearCache).toHaveBeenCalledTimes(1);
   });
+});
 
-  it('a failed recovery leaves the list usable', async () => {
+describe('a failed recovery at start-up', () => {
+  const RECOVERY_ERROR_TITLE = 'Your photo didn’t come through';
+
+  beforeEach(async () => {
     photos.getPendingPhoto.mockRejectedValueOnce(new Error('Failed to read a file'));
     await renderApp(services);
+  });
+
+  it('shows a message', () => {
+    expect(screen.getByText(RECOVERY_ERROR_TITLE)).toBeOnTheScreen();
+  });
+
+  it('clears the cache', () => {
+    expect(photos.clearCache).toHaveBeenCalledTimes(1);
+  });
+
+  it('no longer shows the message after the next photo', async () => {
+    await pressControl('Take a photo');
+    await pressControl('Go back');
+    expect(screen.getByText(TIPS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('leaves the list usable', async () => {
+    await pressControl('Go back');
     expect(screen.getByRole('button', { name: 'New design' })).toBeEnabled();
   });
 });

@@ -17,6 +17,11 @@ const ERROR_MESSAGES = {
     title: 'No camera app found',
     text: 'Choose a photo from your library instead.',
   },
+  notRecovered: {
+    icon: 'alert-circle-outline',
+    title: 'Your photo didn’t come through',
+    text: 'Your phone closed Threadlight while you were getting it. Take or choose the photo again.',
+  },
   unreadable: {
     icon: 'alert-circle-outline',
     title: 'That photo can’t be opened',
