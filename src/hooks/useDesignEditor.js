@@ -16,8 +16,7 @@ export function useDesignEditor(designId, onDone) {
       runAction(async () => {
         await store.deleteDesign(designId);
         onDone();
-        // The next start clears the cache again, so a failure here needs no message.
-        await Promise.allSettled([photos.clearCache()]);
+        await photos.clearCache();
       }),
   };
 }

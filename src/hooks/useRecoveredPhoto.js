@@ -23,8 +23,7 @@ export function useRecoveredPhoto() {
         // The picker rejects only when it holds a result that it cannot read.
         navigation.navigate('PickPhoto', { hasRecoveryFailed: true });
       }
-      // The next import or start-up clears the cache again, so a failure here is not reported.
-      await Promise.allSettled([photos.clearCache()]);
+      await photos.clearCache();
     }
 
     recoverPhoto();

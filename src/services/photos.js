@@ -98,10 +98,13 @@ export function createPhotos(files, imageLoader = Image) {
     return decodePng(base64);
   }
 
-  /** Deletes every copy of a photo that the picker, the manipulator and expo-image keep. */
+  /**
+   * Deletes every copy of a photo that the picker, the manipulator and expo-image keep. Does not reject on a failed
+   * deletion, because the next import or start-up repeats it.
+   */
   async function clearCache() {
     lastCropRead = null;
-    await Promise.all([
+    await Promise.allSettled([
       ...CACHE_DIRECTORY_NAMES.map((name) => files.deleteCacheDirectory(name)),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
@@ -129,8 +132,7 @@ export function createPhotos(files, imageLoader = Image) {
       try {
         return await storeImage(pickedPhoto.uri, getStoredLongSide(pickedPhoto), getDirectory);
       } finally {
-        // The next start clears the cache again, so a failure here does not fail the import.
-        await Promise.allSettled([clearCache()]);
+        await clearCache();
       }
     },
 

@@ -98,6 +98,11 @@ describe('importPhoto', () => {
     expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
   });
 
+  it('succeeds when clearing the cache fails', async () => {
+    Image.clearDiskCache.mockRejectedValueOnce(new Error('Failed to clear the disk cache'));
+    await expect(importPhoto(PHONE_PHOTO)).resolves.toMatchObject({ designId: 'new-id' });
+  });
+
   it('leaves no file anywhere when decoding fails', async () => {
     Image.loadAsync.mockRejectedValueOnce(new Error('Failed to load an image'));
     await expect(importPhoto(PHONE_PHOTO)).rejects.toThrow('Failed to load an image');
